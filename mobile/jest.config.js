@@ -1,0 +1,16 @@
+/** Rules, storage and sync need no renderer. Components and screens run once per platform. */
+const logicProject = {
+  displayName: 'logic',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/src/**/*.test.ts'],
+};
+
+const platformProjects = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.test.tsx'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
+}));
+
+module.exports = { projects: [logicProject, ...platformProjects], testTimeout: 60_000 };
