@@ -5,6 +5,7 @@ import {
   HUE_COLORS,
   NEUTRAL_COLORS,
   SCENE_COLORS,
+  SHADOWS,
   STATUS_COLORS,
   THEME_COLORS,
 } from './palette';
@@ -27,6 +28,7 @@ export function buildTheme(name: ThemeName, colorScheme: ColorScheme) {
     },
     gradient: THEME_COLORS[name].headerGradient,
     coin: COIN_COLORS,
+    shadows: SHADOWS[colorScheme],
     getHue: (hueName: HueName) => ({ solid: HUE_COLORS[hueName].solid, ...HUE_COLORS[hueName][colorScheme] }),
     spacing: SPACING,
     radius: RADIUS,

@@ -7,6 +7,9 @@ export const NEUTRAL_COLORS = {
     inputBorder: '#94858A',
     text: '#2B2226',
     textSecondary: '#6A5C61',
+    surfaceRaised: '#FFFFFF',
+    disabled: '#B0AAA8',
+    backdrop: 'rgba(43, 34, 38, 0.52)',
   },
   dark: {
     background: '#181315',
@@ -16,6 +19,9 @@ export const NEUTRAL_COLORS = {
     inputBorder: '#87787E',
     text: '#F8F0F2',
     textSecondary: '#C0B0B6',
+    surfaceRaised: '#493C42',
+    disabled: '#5E5458',
+    backdrop: 'rgba(0, 0, 0, 0.64)',
   },
 };
 
@@ -27,6 +33,7 @@ export const STATUS_COLORS = {
     warningTint: '#FDF0DC',
     danger: '#C22626',
     dangerTint: '#FDEAEA',
+    onDanger: '#FFFFFF',
   },
   dark: {
     success: '#63DB8E',
@@ -35,6 +42,7 @@ export const STATUS_COLORS = {
     warningTint: '#3A2C10',
     danger: '#FA8A8A',
     dangerTint: '#3D1C1C',
+    onDanger: '#360C0C',
   },
 };
 
@@ -118,6 +126,16 @@ export const COIN_COLORS = { fill: '#FFC838', edge: '#E59A00', text: '#4A2E00' }
 
 /** Colours drawn over a theme's gradient or a solid hue, the same in light and dark. */
 export const SCENE_COLORS = { text: '#FFFFFF', control: 'rgba(0, 0, 0, 0.24)' };
+
+/** `boxShadow` values. In dark, borders separate resting surfaces instead. */
+export const SHADOWS = {
+  light: {
+    card: '0 2px 8px rgba(74, 40, 52, 0.05)',
+    thumb: '0 1px 3px rgba(43, 34, 38, 0.18)',
+    floating: '0 6px 16px rgba(43, 34, 38, 0.24)',
+  },
+  dark: { card: undefined, thumb: undefined, floating: '0 6px 16px rgba(0, 0, 0, 0.5)' },
+};
 
 export const THEME_NAMES = Object.keys(THEME_COLORS) as (keyof typeof THEME_COLORS)[];
 export const HUE_NAMES = Object.keys(HUE_COLORS) as (keyof typeof HUE_COLORS)[];

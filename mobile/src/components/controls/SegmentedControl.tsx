@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { createStyles } from '../../theme/createStyles';
+import { Text } from '../display/Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <Text
+                variant="smallLabel"
+                color={isSelected ? 'primary' : 'textSecondary'}
+                align="center"
+                maxFontSizeMultiplier={1.3}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, shadows, spacing, touchSize }) => ({
+  track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.surfaceVariant },
+  segment: { flex: 1, minHeight: touchSize.control, padding: spacing.xs },
+  thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.small },
+  selectedThumb: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.thumb },
+}));

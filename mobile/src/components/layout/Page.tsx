@@ -1,0 +1,107 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../../theme/createStyles';
+import { useTheme } from '../../theme/ThemeProvider';
+import { FLOATING_BUTTON_CLEARANCE } from '../controls/FloatingButton';
+import { SnackbarOutlet } from '../snackbar/SnackbarOutlet';
+import { useBottomInset, usePageColumnStyle } from './usePageContentStyle';
+import { useRefreshControl } from './useRefreshControl';
+
+/** Space kept below the focused input, so that its error stays visible above the keyboard. */
+const FOCUSED_INPUT_CLEARANCE = 56;
+
+interface PageProps {
+  /** Stays above the scrolling content. Pass a fragment to add a filter or a banner below the title. */
+  header?: ReactNode;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  floatingAction?: ReactNode;
+  /** When false, the content has no padding: its list takes `usePageContentStyle()`. */
+  isScrollable?: boolean;
+  /** Allows several columns on a tablet. */
+  isWide?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  children: ReactNode;
+}
+
+export function Page({
+  header,
+  footer,
+  floatingAction,
+  isScrollable = true,
+  isWide = false,
+  onRefresh,
+  scrollRef,
+  children,
+}: PageProps) {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const columnStyle = usePageColumnStyle(isWide);
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const safeAreaStyle = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  const bodyInset = footer ? 0 : bottomInset;
+  const paddingBottom = bodyInset + (floatingAction ? FLOATING_BUTTON_CLEARANCE : spacing.xl);
+
+  return (
+    <View style={[styles.page, safeAreaStyle]}>
+      {header && <View style={[columnStyle, styles.header]}>{header}</View>}
+      <View style={styles.body}>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={footerHeight + FOCUSED_INPUT_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[columnStyle, styles.content, { paddingBottom }]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          children
+        )}
+        <KeyboardStickyView
+          pointerEvents="box-none"
+          offset={{ opened: bottomInset }}
+          style={[columnStyle, styles.overlay, { marginBottom: bodyInset }]}
+        >
+          <SnackbarOutlet />
+          {floatingAction}
+        </KeyboardStickyView>
+      </View>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          style={[styles.footer, { paddingBottom: bottomInset }]}
+        >
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[columnStyle, styles.footerContent]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  page: { flex: 1, backgroundColor: colors.background },
+  header: { gap: spacing.md, paddingVertical: spacing.md },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.md },
+  overlay: { position: 'absolute', bottom: spacing.lg, gap: spacing.md },
+  footer: { backgroundColor: colors.background },
+  footerContent: { gap: spacing.sm, paddingVertical: spacing.md },
+}));

@@ -1,0 +1,95 @@
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { createStyles } from '../../theme/createStyles';
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../display/Text';
+import { useSheetControls } from './SheetContext';
+
+export interface SheetContentProps {
+  title: string;
+  subtitle?: string;
+  /** An avatar or an icon tile before the title. */
+  leading?: ReactNode;
+  /** Shows a Back button instead of `leading`, for a later step. */
+  onBack?: () => void;
+  /** Stays above the scrolling content: a search field or a segmented control. */
+  toolbar?: ReactNode;
+  footer?: ReactNode;
+  /** When false, the content has no padding and must scroll by itself. */
+  isScrollable?: boolean;
+  /** Makes the sheet ask before it is dismissed. */
+  hasUnsavedChanges?: boolean;
+  children: ReactNode;
+}
+
+/** One step of a `SheetFrame`. */
+export function SheetContent({
+  title,
+  subtitle,
+  leading,
+  onBack,
+  toolbar,
+  footer,
+  isScrollable = true,
+  hasUnsavedChanges = false,
+  children,
+}: SheetContentProps) {
+  const styles = useStyles();
+  const { requestClose, setHasUnsavedChanges } = useSheetControls();
+
+  useEffect(() => {
+    setHasUnsavedChanges(hasUnsavedChanges);
+    return () => setHasUnsavedChanges(false);
+  }, [hasUnsavedChanges, setHasUnsavedChanges]);
+
+  return (
+    <>
+      <View style={styles.header}>
+        {onBack ? <IconButton icon="chevron-back" accessibilityLabel="Back" onPress={onBack} /> : leading}
+        <View style={styles.titles}>
+          <Text role="heading" variant="sheetTitle" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.5}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <IconButton icon="close" accessibilityLabel="Close" onPress={requestClose} />
+      </View>
+      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      {isScrollable ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  titles: { flex: 1 },
+  toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+}));
