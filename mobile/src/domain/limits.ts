@@ -1,0 +1,30 @@
+export interface IntegerRange {
+  min: number;
+  max: number;
+}
+
+/** In Unicode code points, after trimming. */
+export const MAX_TEXT_LENGTH = {
+  familyName: 40,
+  currencyName: 12,
+  displayName: 30,
+  childName: 30,
+  title: 40,
+  reason: 80,
+  rejectionNote: 200,
+};
+
+export const INTEGER_RANGE = {
+  taskValue: { min: 1, max: 1000 },
+  rewardCost: { min: 1, max: 10_000 },
+  weeklyStock: { min: 1, max: 1000 },
+  deduction: { min: 1, max: 1000 },
+  bonus: { min: 1, max: 1000 },
+  correctedBalance: { min: 0, max: 100_000 },
+} satisfies Record<string, IntegerRange>;
+
+/** Archived children and inactive tasks and rewards do not count. */
+export const MAX_RECORD_COUNT = { children: 20, tasks: 200, rewards: 200, houseRules: 100 };
+
+/** How many days before today a parent can complete a task for. */
+export const MAX_BACKDATE_DAYS = 7;

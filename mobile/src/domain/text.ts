@@ -1,0 +1,16 @@
+import { formatNumber } from './currency';
+
+/** "1 task" or "3 tasks". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "Maya", "Maya and Leo" or "Maya, Leo and Sam". */
+export function formatList(items: string[]): string {
+  if (items.length <= 2) return items.join(' and ');
+  return [items.slice(0, -1).join(', '), ...items.slice(-1)].join(' and ');
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
