@@ -1,0 +1,9 @@
+// Writes drizzle-kit's SQL migrations as one JSON module, which Metro and Jest import without a plugin.
+import { writeFileSync } from 'node:fs';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+
+const migrations = readMigrationFiles({ migrationsFolder: 'drizzle' }).map((migration) =>
+  migration.sql.map((statement) => statement.trim()),
+);
+
+writeFileSync('src/database/migrations.json', `${JSON.stringify(migrations, null, 2)}\n`);

@@ -1,0 +1,60 @@
+import { and, eq, gt, or, sql, type AnyColumn } from 'drizzle-orm';
+import type { Transaction } from '../domain/entities';
+import type { Executor } from './openDatabase';
+import { dailyTotals, transactions } from './schema';
+
+/** Recomputes, from the ledger, the totals of every day that `changedTransactions` belong to. */
+export async function refreshDailyTotals(
+  executor: Executor,
+  changedTransactions: Transaction[],
+): Promise<void> {
+  if (changedTransactions.length === 0) return;
+
+  const days = JSON.stringify(changedTransactions.map(({ childId, localDate }) => [childId, localDate]));
+  await executor.run(sql`
+    replace into ${dailyTotals} (child_id, local_date, completion_count, pending_completion_count,
+      bonus_count, redemption_count, earned, spent, deducted, net_amount)
+    select child_id, local_date,
+      count(*) filter (where status = 'approved' and kind = 'earn' and ref_id is not null),
+      count(*) filter (where status = 'pending' and kind = 'earn' and ref_id is not null),
+      count(*) filter (where status = 'approved' and kind = 'earn' and ref_id is null),
+      count(*) filter (where status = 'approved' and kind = 'redeem'),
+      total(amount) filter (where status = 'approved' and kind = 'earn'),
+      total(-amount) filter (where status = 'approved' and kind = 'redeem'),
+      total(-amount) filter (where status = 'approved' and kind = 'deduct'),
+      total(amount) filter (where status = 'approved')
+    from (select distinct value ->> 0 as child_id, value ->> 1 as local_date from json_each(${days}))
+    left join ${transactions} using (child_id, local_date)
+    group by child_id, local_date`);
+}
+
+/** Unlike `sum`, SQLite's `total` is 0 when there are no rows. */
+export function sumColumn(column: AnyColumn) {
+  return sql<number>`total(${column})`;
+}
+
+export async function sumDailyTotals(executor: Executor, childId: string) {
+  const [totals] = await executor
+    .select({
+      approvedSum: sumColumn(dailyTotals.netAmount),
+      earnedSum: sumColumn(dailyTotals.earned),
+      completionCount: sumColumn(dailyTotals.completionCount),
+      redemptionCount: sumColumn(dailyTotals.redemptionCount),
+      bonusCount: sumColumn(dailyTotals.bonusCount),
+      mostCompletionsInADay: sql<number>`coalesce(max(${dailyTotals.completionCount}), 0)`,
+    })
+    .from(dailyTotals)
+    .where(eq(dailyTotals.childId, childId));
+  if (!totals) throw new Error('aggregate query on daily_totals returned no row');
+  return totals;
+}
+
+/** The days with a pending or approved completion, as ascending epoch days. One row carries them all. */
+export async function listCompletionEpochDays(executor: Executor, childId: string): Promise<number[]> {
+  const hasCompletion = or(gt(dailyTotals.completionCount, 0), gt(dailyTotals.pendingCompletionCount, 0));
+  const rows = await executor
+    .select({ epochDays: sql<string>`json_group_array(unixepoch(local_date) / 86400 order by local_date)` })
+    .from(dailyTotals)
+    .where(and(eq(dailyTotals.childId, childId), hasCompletion));
+  return rows.flatMap((row) => JSON.parse(row.epochDays) as number[]);
+}
