@@ -8,5 +8,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+// The app loads its fonts before the first screen. Otherwise each icon would load its own, outside `act`.
+jest.mock('expo-font', () => ({ ...jest.requireActual<object>('expo-font'), isLoaded: () => true }));
 
 configure({ asyncUtilTimeout: 10_000 });

@@ -11,8 +11,18 @@ describe('NumberStepper', () => {
   it.each([
     { behaviour: 'steps up from padded text', initialText: ' 12 ', button: 'Increase Worth', expected: '13' },
     { behaviour: 'steps down', initialText: '12', button: 'Decrease Worth', expected: '11' },
-    { behaviour: 'steps from empty text to the minimum', initialText: '', button: 'Increase Worth', expected: '1' },
-    { behaviour: 'steps from above the range to the maximum', initialText: '99', button: 'Decrease Worth', expected: '20' },
+    {
+      behaviour: 'steps from empty text to the minimum',
+      initialText: '',
+      button: 'Increase Worth',
+      expected: '1',
+    },
+    {
+      behaviour: 'steps from above the range to the maximum',
+      initialText: '99',
+      button: 'Decrease Worth',
+      expected: '20',
+    },
   ])('$behaviour', ({ initialText, button, expected }) => {
     render(<StatefulStepper initialText={initialText} />);
 

@@ -13,9 +13,12 @@ describe('createWholeNumberSchema', () => {
     expect(schema.parse(text)).toBe(expected);
   });
 
-  it.each(['', ' ', '0', '1001', '-5', '1.5', '1,5', '1e2', '1 2', 'five'])('rejects %j and names the range', (text) => {
-    const actual = schema.safeParse(text).error?.issues.map((issue) => issue.message);
+  it.each(['', ' ', '0', '1001', '-5', '1.5', '1,5', '1e2', '1 2', 'five'])(
+    'rejects %j and names the range',
+    (text) => {
+      const actual = schema.safeParse(text).error?.issues.map((issue) => issue.message);
 
-    expect(actual).toEqual(['Enter a whole number from 1 to 1,000']);
-  });
+      expect(actual).toEqual(['Enter a whole number from 1 to 1,000']);
+    },
+  );
 });
