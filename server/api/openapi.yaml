@@ -7,8 +7,10 @@ info:
 
     - Errors are RFC 9457 problem documents with a stable `code`.
     - A request body is at most 1 MiB. Unknown properties are ignored.
-    - Names, titles and notes are trimmed, and their lengths count Unicode code points.
-    - A request may omit a property that has a default. A response always includes it.
+    - Names, titles and notes (`x-trim`) are trimmed, and their lengths count Unicode code points.
+    - A request may omit a property that has a default, or send null for it. A response always includes it.
+    - A property marked `x-server-owned` is ignored in a request and always present in a response.
+    - A record's timestamps are returned in UTC with three fractional digits. Years range from 1 to 9999.
 security:
   - bearerAuth: []
 
@@ -376,6 +378,7 @@ components:
     Email:
       type: string
       description: Case and outer whitespace are ignored.
+      x-trim: true
       minLength: 3
       maxLength: 254
     Password:
@@ -421,7 +424,7 @@ components:
       type: object
       required: [displayName]
       properties:
-        displayName: { type: string, maxLength: 30, description: Empty when the parent has none. }
+        displayName: { type: string, x-trim: true, maxLength: 30, description: Empty when the parent has none. }
     TypedCode:
       type: string
       description: Case, whitespace and hyphens are ignored.
@@ -464,7 +467,7 @@ components:
       properties:
         name: { $ref: '#/components/schemas/FamilyName' }
         currencyName: { $ref: '#/components/schemas/CurrencyName' }
-        currencySingular: { type: string, minLength: 1, maxLength: 12, nullable: true, default: null }
+        currencySingular: { type: string, x-trim: true, minLength: 1, maxLength: 12, nullable: true, default: null }
         theme: { $ref: '#/components/schemas/ThemeName' }
         timeZone: { $ref: '#/components/schemas/TimeZone' }
         parentPinHash: { $ref: '#/components/schemas/PinHash' }
@@ -480,9 +483,9 @@ components:
       properties:
         family: { $ref: '#/components/schemas/Family' }
 
-    FamilyName: { type: string, minLength: 1, maxLength: 40 }
-    CurrencyName: { type: string, minLength: 1, maxLength: 12 }
-    Title: { type: string, minLength: 1, maxLength: 40 }
+    FamilyName: { type: string, x-trim: true, minLength: 1, maxLength: 40 }
+    CurrencyName: { type: string, x-trim: true, minLength: 1, maxLength: 12 }
+    Title: { type: string, x-trim: true, minLength: 1, maxLength: 40 }
     IconName: { type: string, minLength: 1, maxLength: 64, description: A MaterialCommunityIcons name. }
     TimeZone: { type: string, minLength: 1, maxLength: 64, description: An IANA time zone name. }
     PinHash: { type: string, minLength: 1, maxLength: 128, description: SHA-256 over salt + PIN. Opaque to the server. }
@@ -524,14 +527,14 @@ components:
         id: { type: string, format: uuid }
         name: { $ref: '#/components/schemas/FamilyName' }
         currencyName: { $ref: '#/components/schemas/CurrencyName' }
-        currencySingular: { type: string, minLength: 1, maxLength: 12, nullable: true, default: null }
+        currencySingular: { type: string, x-trim: true, minLength: 1, maxLength: 12, nullable: true, default: null }
         theme: { $ref: '#/components/schemas/ThemeName' }
         timeZone: { $ref: '#/components/schemas/TimeZone' }
-        inviteCode: { type: string, description: Set by the server. }
+        inviteCode: { type: string, description: Set by the server., x-server-owned: true }
         parentPinHash: { $ref: '#/components/schemas/PinHash' }
         parentPinSalt: { type: string, maxLength: 128, default: '' }
         kioskEnabled: { type: boolean }
-        createdAt: { type: string, format: date-time, description: Set by the server. }
+        createdAt: { type: string, format: date-time, description: Set by the server., x-server-owned: true }
         updatedAt: { type: string, format: date-time }
     Member:
       type: object
@@ -555,16 +558,16 @@ components:
       required: [id, name, birthYear, avatarId, color, pinHash, pinSalt, archived, updatedAt]
       properties:
         id: { type: string, format: uuid }
-        familyId: { type: string, format: uuid, description: Set by the server. }
-        name: { type: string, minLength: 1, maxLength: 30 }
+        familyId: { type: string, format: uuid, description: Set by the server., x-server-owned: true }
+        name: { type: string, x-trim: true, minLength: 1, maxLength: 30 }
         birthYear: { type: integer, minimum: 1900, maximum: 2200 }
         avatarId: { $ref: '#/components/schemas/AvatarId' }
         color: { $ref: '#/components/schemas/HueName' }
         pinHash: { $ref: '#/components/schemas/PinHash' }
         pinSalt: { type: string, minLength: 1, maxLength: 128 }
         archived: { type: boolean }
-        balance: { type: integer, description: Set by the server. }
-        lifetimeEarned: { type: integer, description: Set by the server. }
+        balance: { type: integer, description: Set by the server., x-server-owned: true }
+        lifetimeEarned: { type: integer, description: Set by the server., x-server-owned: true }
         sortIndex: { type: integer, format: int32, default: 0 }
         displayMode:
           description: Null selects the mode from the child's age.
@@ -592,7 +595,7 @@ components:
       required: [id, title, icon, value, frequency, childIds, needsApproval, sortIndex, active, updatedAt]
       properties:
         id: { type: string, format: uuid }
-        familyId: { type: string, format: uuid, description: Set by the server. }
+        familyId: { type: string, format: uuid, description: Set by the server., x-server-owned: true }
         title: { $ref: '#/components/schemas/Title' }
         icon: { $ref: '#/components/schemas/IconName' }
         value: { type: integer, minimum: 1, maximum: 1000 }
@@ -633,7 +636,7 @@ components:
       required: [id, title, icon, cost, needsApproval, sortIndex, active, updatedAt]
       properties:
         id: { type: string, format: uuid }
-        familyId: { type: string, format: uuid, description: Set by the server. }
+        familyId: { type: string, format: uuid, description: Set by the server., x-server-owned: true }
         title: { $ref: '#/components/schemas/Title' }
         icon: { $ref: '#/components/schemas/IconName' }
         cost: { type: integer, minimum: 1, maximum: 10000 }
@@ -656,7 +659,7 @@ components:
       required: [id, title, icon, amount, updatedAt]
       properties:
         id: { type: string, format: uuid }
-        familyId: { type: string, format: uuid, description: Set by the server. }
+        familyId: { type: string, format: uuid, description: Set by the server., x-server-owned: true }
         title: { $ref: '#/components/schemas/Title' }
         icon: { $ref: '#/components/schemas/IconName' }
         amount: { type: integer, minimum: 1, maximum: 1000 }
@@ -668,7 +671,7 @@ components:
       required: [id, childId, kind, title, amount, status, actor, createdAt, localDate, deviceId]
       properties:
         id: { type: string, format: uuid }
-        familyId: { type: string, format: uuid, description: Set by the server. }
+        familyId: { type: string, format: uuid, description: Set by the server., x-server-owned: true }
         childId: { type: string, format: uuid }
         kind: { $ref: '#/components/schemas/TransactionKind' }
         refId:
@@ -677,7 +680,12 @@ components:
           format: uuid
           nullable: true
           default: null
-        title: { type: string, minLength: 1, maxLength: 80, description: 'The title of `refId` at the time, or a reason.' }
+        title:
+          description: The title of `refId` at the time, or a reason.
+          type: string
+          x-trim: true
+          minLength: 1
+          maxLength: 80
         amount:
           description: |
             Positive for `earn` (to 1,000), negative for `redeem` (to -10,000) and `deduct` (to -1,000), and either
@@ -698,7 +706,7 @@ components:
         localDate: { type: string, format: date, description: The day that it counts for in the family's time zone. }
         decidedAt: { type: string, format: date-time, nullable: true, default: null }
         fulfilledAt: { type: string, format: date-time, nullable: true, default: null }
-        rejectionNote: { type: string, maxLength: 200, nullable: true, default: null }
+        rejectionNote: { type: string, x-trim: true, maxLength: 200, nullable: true, default: null }
         limitKey:
           description: Opaque. The limit is reached when `limitCount` transactions that are not rejected have this key.
           type: string
@@ -783,7 +791,7 @@ components:
           description: Omitted means `parent`. A child's `reject` is stored with the reason `withdrawn`.
           allOf: [{ $ref: '#/components/schemas/Actor' }]
         decidedAt: { type: string, format: date-time }
-        rejectionNote: { type: string, maxLength: 200, nullable: true }
+        rejectionNote: { type: string, x-trim: true, maxLength: 200, nullable: true }
     Change:
       oneOf:
         - $ref: '#/components/schemas/SaveFamilyChange'
