@@ -1,0 +1,1 @@
+DROP TABLE change_results, transactions, house_rules, rewards, tasks, children, members, families, sessions, parents;
