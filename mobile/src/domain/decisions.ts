@@ -38,7 +38,7 @@ export function applyDecision(transaction: Transaction, decision: Decision): Tra
     case 'approve':
       return { ...transaction, status: 'approved', statusReason: null, decidedAt };
     case 'reject': {
-      const statusReason = decision.actor === 'child' ? 'withdrawn' : transaction.statusReason;
+      const statusReason = decision.actor === 'child' ? 'withdrawn' : null;
       return { ...transaction, status: 'rejected', statusReason, decidedAt, rejectionNote };
     }
     case 'undo':

@@ -2,6 +2,7 @@ import type { components } from '../api/schema';
 
 type Schemas = components['schemas'];
 
+export type Parent = Schemas['Parent'];
 export type Family = Required<Schemas['Family']>;
 export type Member = Omit<Schemas['Member'], 'familyId'>;
 /** Without the server's totals: a device sums its own ledger. */

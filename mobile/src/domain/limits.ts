@@ -1,8 +1,3 @@
-export interface IntegerRange {
-  min: number;
-  max: number;
-}
-
 /** In Unicode code points, after trimming. */
 export const MAX_TEXT_LENGTH = {
   familyName: 40,
@@ -21,7 +16,7 @@ export const INTEGER_RANGE = {
   deduction: { min: 1, max: 1000 },
   bonus: { min: 1, max: 1000 },
   correctedBalance: { min: 0, max: 100_000 },
-} satisfies Record<string, IntegerRange>;
+};
 
 /** Archived children and inactive tasks and rewards do not count. */
 export const MAX_RECORD_COUNT = { children: 20, tasks: 200, rewards: 200, houseRules: 100 };

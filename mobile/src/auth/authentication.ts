@@ -1,0 +1,41 @@
+import { createAccountApi, createAuthApi } from '../api/accountApi';
+import { hasErrorCode } from '../api/ApiError';
+import type { Credentials, RecoverAccountRequest } from '../api/types';
+import { countQueuedChanges } from '../database/changeQueue';
+import { getParent, type AccountContext } from './context';
+
+export async function signIn({ apiUrl, session }: AccountContext, credentials: Credentials): Promise<void> {
+  await session.startSession(await createAuthApi(apiUrl).signIn(credentials));
+}
+
+/** If the response to an earlier sign-up was lost, the account exists and the same credentials sign in to it. */
+export async function signUp(context: AccountContext, credentials: Credentials): Promise<void> {
+  try {
+    await context.session.startSession(await createAuthApi(context.apiUrl).signUp(credentials));
+  } catch (signUpError) {
+    if (!hasErrorCode(signUpError, 'email_taken')) throw signUpError;
+    await signIn(context, credentials).catch((signInError: unknown) => {
+      throw hasErrorCode(signInError, 'invalid_credentials') ? signUpError : signInError;
+    });
+  }
+}
+
+export async function recoverAccount({ apiUrl, session }: AccountContext, request: RecoverAccountRequest) {
+  await session.startSession(await createAuthApi(apiUrl).recoverAccount(request));
+}
+
+/** Rejects unless `password` is that of the device's parent. It works after the session has ended, too. */
+export async function verifyPassword(context: AccountContext, password: string): Promise<void> {
+  await createAuthApi(context.apiUrl).verifyPassword({ email: getParent(context).email, password });
+}
+
+/** Syncs, then erases the device's data. Data with unsynced changes stays for the family's next sign-in. */
+export async function signOut({ apiUrl, database, session, syncLoop }: AccountContext): Promise<void> {
+  await syncLoop.syncOnce();
+  const { token } = session.store.getState();
+  const changeCount = await database.read(countQueuedChanges);
+  await session.endSession(changeCount > 0 ? 'unsyncedChangesKept' : null);
+
+  // The device has discarded the token, so offline the server's session is left to expire.
+  void Promise.allSettled([createAccountApi(apiUrl, token).signOut()]);
+}

@@ -1,0 +1,67 @@
+import type { AccountApi } from '../api/accountApi';
+import { hasErrorCode } from '../api/ApiError';
+import type { CreateFamilyRequest } from '../api/types';
+import type { ErrorCode } from '../domain/entities';
+import { refreshParent } from './account';
+import { verifyPassword } from './authentication';
+import { callAccountApi, getParent, type AccountContext } from './context';
+
+type FamilyRequest = (api: AccountApi) => Promise<unknown>;
+
+function getFamilyId(context: AccountContext): string {
+  const { familyId } = getParent(context);
+  if (familyId === null) throw new Error('parent.familyId is null');
+  return familyId;
+}
+
+/** `repeatCode` is the server's answer when an earlier attempt succeeded but its response was lost. */
+async function sendRepeatable(context: AccountContext, request: FamilyRequest, repeatCode: ErrorCode) {
+  try {
+    await callAccountApi(context, request);
+  } catch (error) {
+    if (!hasErrorCode(error, repeatCode)) throw error;
+  }
+}
+
+async function enterFamily(context: AccountContext, request: FamilyRequest): Promise<void> {
+  await sendRepeatable(context, request, 'already_in_family');
+  await refreshParent(context);
+}
+
+/** Runs between sync cycles: a pull in flight would get 403 and sign the parent out. */
+function exitFamily(context: AccountContext, request: FamilyRequest): Promise<void> {
+  return context.syncLoop.runBetweenCycles(async () => {
+    await sendRepeatable(context, request, 'not_family_member');
+    await context.session.eraseDatabase();
+    await context.session.updateParent({ ...getParent(context), familyId: null, role: null });
+  });
+}
+
+export function createFamily(context: AccountContext, request: CreateFamilyRequest): Promise<void> {
+  return enterFamily(context, (api) => api.createFamily(request));
+}
+
+export function joinFamily(context: AccountContext, inviteCode: string): Promise<void> {
+  return enterFamily(context, (api) => api.joinFamily(inviteCode));
+}
+
+export async function regenerateInviteCode(context: AccountContext): Promise<void> {
+  await callAccountApi(context, (api) => api.regenerateInviteCode(getFamilyId(context)));
+  await context.syncLoop.syncOnce();
+}
+
+export async function removeParent(context: AccountContext, uid: string): Promise<void> {
+  await sendRepeatable(context, (api) => api.removeMember(getFamilyId(context), uid), 'not_found');
+  await context.syncLoop.syncOnce();
+}
+
+/** Syncs first, because the family keeps this parent's transactions. */
+export async function leaveFamily(context: AccountContext): Promise<void> {
+  await context.syncLoop.syncOnce();
+  await exitFamily(context, (api) => api.removeMember(getFamilyId(context), getParent(context).uid));
+}
+
+export async function deleteFamily(context: AccountContext, password: string): Promise<void> {
+  await verifyPassword(context, password);
+  await exitFamily(context, (api) => api.deleteFamily(getFamilyId(context)));
+}

@@ -1,0 +1,121 @@
+import { getTableName } from 'drizzle-orm';
+import { createStore } from 'zustand/vanilla';
+import { ApiError } from '../api/ApiError';
+import type { PullOptions } from '../api/syncTransport';
+import type { PullResponse } from '../api/types';
+import type { Database } from '../database/openDatabase';
+import { queuedChanges } from '../database/schema';
+import { createMutex } from '../utils/createMutex';
+import { getRetryDelay, waitForDelay } from './backoff';
+import { FamilyMismatchError, type SyncContext } from './context';
+import { pullPage } from './pullPage';
+import { pushChanges } from './pushChanges';
+
+const LONG_POLL_SECONDS = 15;
+
+export interface SyncLoopState {
+  /** `offline` covers both no network and an unreachable server. `failed` is an error on the device. */
+  connection: 'connecting' | 'online' | 'offline' | 'failed';
+  /** The transactions of a pull that started with no cursor. */
+  download: { receivedCount: number; totalCount: number } | null;
+}
+
+interface SyncLoopOptions {
+  database: Database;
+  /** Null while there is nothing to sync, such as when no parent is signed in. */
+  getContext: () => SyncContext | null;
+}
+
+function getDownload(download: SyncLoopState['download'], page: PullResponse): SyncLoopState['download'] {
+  if (!page.hasMore) return null;
+  const pageCount = page.records.transactions.length;
+  if (page.remainingCount !== null)
+    return { receivedCount: pageCount, totalCount: pageCount + page.remainingCount };
+  return download && { ...download, receivedCount: download.receivedCount + pageCount };
+}
+
+/** Pushes until the queue is empty, then pulls, with one request in flight at a time. */
+export function createSyncLoop({ database, getContext }: SyncLoopOptions) {
+  const store = createStore<SyncLoopState>(() => ({ connection: 'connecting', download: null }));
+  const runExclusive = createMutex();
+  let runController: AbortController | null = null;
+  let pollController = new AbortController();
+  let delayController = new AbortController();
+  let failureCount = 0;
+
+  /** Returns whether the loop can go on without a delay. */
+  async function runCycle(pullOptions: PullOptions): Promise<boolean> {
+    const context = getContext();
+    if (!context) return false;
+    try {
+      await pushChanges(context);
+      const page = await pullPage(context, pullOptions);
+      store.setState(({ download }) => ({ connection: 'online', download: getDownload(download, page) }));
+      return true;
+    } catch (error) {
+      if (error instanceof ApiError && error.isCancellation) return true;
+      if (error instanceof FamilyMismatchError) return false;
+      if (!(error instanceof ApiError)) console.error('sync cycle failed on the device', error);
+      store.setState({ connection: error instanceof ApiError ? 'offline' : 'failed' });
+      return false;
+    }
+  }
+
+  function runPollingCycle(): Promise<boolean> {
+    // Until a request has succeeded, a pull must answer at once, or the offline state would linger.
+    const isOnline = store.getState().connection === 'online';
+    return runCycle({ timeoutSeconds: isOnline ? LONG_POLL_SECONDS : 0, signal: pollController.signal });
+  }
+
+  async function runLoop(signal: AbortSignal): Promise<void> {
+    while (!signal.aborted) {
+      pollController = new AbortController();
+      delayController = new AbortController();
+      failureCount = (await runExclusive(runPollingCycle)) ? 0 : failureCount + 1;
+      if (failureCount > 0)
+        await waitForDelay(getRetryDelay(failureCount, Math.random()), delayController.signal);
+    }
+  }
+
+  /** Ends the long poll or the backoff delay, so that the next cycle starts now. */
+  function interruptWait(): void {
+    failureCount = 0;
+    pollController.abort();
+    delayController.abort();
+  }
+
+  /** Runs `operation` as soon as no sync request is in flight, and starts none until it ends. */
+  function runBetweenCycles<Result>(operation: () => Promise<Result>): Promise<Result> {
+    interruptWait();
+    return runExclusive(operation);
+  }
+
+  database.subscribe((changedTableNames) => {
+    if (changedTableNames.has(getTableName(queuedChanges))) pollController.abort();
+  });
+
+  return {
+    store,
+    start(): void {
+      if (runController) return;
+      runController = new AbortController();
+      void runLoop(runController.signal);
+    },
+    stop(): void {
+      runController?.abort();
+      runController = null;
+      interruptWait();
+    },
+    runBetweenCycles,
+    /** Runs one cycle, whether or not the loop is started. A failure shows in `store`. */
+    async syncOnce(): Promise<void> {
+      await runBetweenCycles(() => runCycle({ timeoutSeconds: 0 }));
+    },
+    handleNetworkChange(isConnected: boolean): void {
+      if (!isConnected) store.setState({ connection: 'offline' });
+      interruptWait();
+    },
+  };
+}
+
+export type SyncLoop = ReturnType<typeof createSyncLoop>;
