@@ -1,19 +1,37 @@
-import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { RootNavigator } from './navigation/RootNavigator';
+import { RuntimeProvider } from './runtime/RuntimeProvider';
+import { useRuntimeLoader } from './runtime/useRuntimeLoader';
+import { CrashScreen } from './screens/startup/CrashScreen';
+import { ErrorBoundary } from './screens/startup/ErrorBoundary';
 import { ServicesContext } from './services/ServicesContext';
 import type { Services } from './services/types';
 import { useAppFonts } from './theme/useAppFonts';
 
 export function App({ services }: { services: Services }) {
   const areFontsReady = useAppFonts();
+  const { runtime, hasFailed, loadRuntime } = useRuntimeLoader(services);
+
+  // The native splash screen stays until the first view is rendered.
+  if (!areFontsReady || (!runtime && !hasFailed)) return null;
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ServicesContext value={services}>{areFontsReady && <Text>Tallyberry</Text>}</ServicesContext>
+          <ServicesContext value={services}>
+            <ErrorBoundary>
+              {runtime ? (
+                <RuntimeProvider runtime={runtime}>
+                  <RootNavigator />
+                </RuntimeProvider>
+              ) : (
+                <CrashScreen onRetry={loadRuntime} />
+              )}
+            </ErrorBoundary>
+          </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,0 +1,3 @@
+export function FamilySetupNavigator() {
+  return null;
+}

@@ -1,0 +1,34 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type ParentTabParamList = {
+  Dashboard: undefined;
+  Tasks: undefined;
+  Rewards: undefined;
+  Analytics: undefined;
+  Settings: undefined;
+};
+
+export type ParentStackParamList = {
+  Tabs: NavigatorScreenParams<ParentTabParamList> | undefined;
+
+  Approvals: undefined;
+  ChildDetail: { childId: string };
+  ChildEditor: { childId?: string };
+  Children: undefined;
+
+  TaskEditor: { taskId?: string; templateId?: string };
+  RewardEditor: { rewardId?: string; templateId?: string };
+  HouseRules: undefined;
+
+  SyncStatus: undefined;
+
+  RecoveryCode: undefined;
+};
+
+export type ParentScreenProps<Name extends keyof ParentStackParamList> = NativeStackScreenProps<
+  ParentStackParamList,
+  Name
+>;
+
+export const useParentNavigation = useNavigation<NativeStackNavigationProp<ParentStackParamList>>;

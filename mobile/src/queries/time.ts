@@ -1,0 +1,24 @@
+import { useSyncExternalStore } from 'react';
+import type { LocalDate } from '../domain/calendar';
+import { useServices } from '../services/ServicesContext';
+import { createRequiredContext } from '../utils/createRequiredContext';
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+/** The current day in the family's time zone. */
+export const [TodayContext, useToday] = createRequiredContext<LocalDate>('TodayContext');
+
+function roundDownToMinute(time: number): number {
+  return time - (time % MILLISECONDS_PER_MINUTE);
+}
+
+function subscribeToSeconds(listener: () => void): () => void {
+  const timer = setInterval(listener, 1000);
+  return () => clearInterval(timer);
+}
+
+/** The time, rounded down to the minute. It polls, because a timer set for later misses a change of the clock. */
+export function useCurrentMinute(): number {
+  const { clock } = useServices();
+  return useSyncExternalStore(subscribeToSeconds, () => roundDownToMinute(clock.now()));
+}

@@ -1,0 +1,33 @@
+import { loadSession } from '../auth/session';
+import { createSyncContext } from '../auth/sessionSync';
+import { openDatabase } from '../database/openDatabase';
+import { loadChildModeStore } from '../kiosk/childMode';
+import type { Services } from '../services/types';
+import { createSyncLoop } from '../sync/syncLoop';
+import { loadDeviceSettings } from './deviceSettings';
+
+export type RuntimeServices = Pick<
+  Services,
+  'apiUrl' | 'openConnection' | 'secureStore' | 'settingsStore' | 'clock' | 'crypto'
+>;
+
+/** Opens everything that outlives a screen. No screen renders before it, so none can ignore child mode. */
+export async function createRuntime(services: RuntimeServices) {
+  const database = await openDatabase(await services.openConnection());
+  const session = await loadSession(services, database);
+  const childMode = await loadChildModeStore(services.settingsStore);
+  const deviceSettings = await loadDeviceSettings(services);
+  const syncLoop = createSyncLoop({
+    database,
+    getContext: () => createSyncContext(services, database, session),
+  });
+
+  // Child mode belongs to a family. Without one, the device has only the sign-in screen to protect.
+  session.store.subscribe(({ parent }) => {
+    if (parent === null) void childMode.saveState(null);
+  });
+
+  return { apiUrl: services.apiUrl, database, session, syncLoop, childMode, deviceSettings };
+}
+
+export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
