@@ -1,4 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { PageBannerContext } from '../components/layout/PageBannerContext';
+import { ConnectionBanner } from '../screens/sync/ConnectionBanner';
 import { ParentTabs } from './ParentTabs';
 import type { ParentStackParamList } from './types';
 
@@ -6,8 +8,10 @@ const Stack = createNativeStackNavigator<ParentStackParamList>();
 
 export function ParentNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={ParentTabs} />
-    </Stack.Navigator>
+    <PageBannerContext value={<ConnectionBanner audience="parent" />}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={ParentTabs} />
+      </Stack.Navigator>
+    </PageBannerContext>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -10,6 +10,7 @@ import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { FLOATING_BUTTON_CLEARANCE } from '../controls/FloatingButton';
 import { SnackbarOutlet } from '../snackbar/SnackbarOutlet';
+import { PageBannerContext } from './PageBannerContext';
 import { useBottomInset, usePageColumnStyle } from './usePageContentStyle';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -47,6 +48,7 @@ export function Page({
   const bottomInset = useBottomInset();
   const columnStyle = usePageColumnStyle(isWide);
   const refreshControl = useRefreshControl(onRefresh);
+  const banner = useContext(PageBannerContext);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const safeAreaStyle = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
@@ -55,7 +57,12 @@ export function Page({
 
   return (
     <View style={[styles.page, safeAreaStyle]}>
-      {header && <View style={[columnStyle, styles.header]}>{header}</View>}
+      {header && (
+        <View style={[columnStyle, styles.header]}>
+          {header}
+          {banner}
+        </View>
+      )}
       <View style={styles.body}>
         {isScrollable ? (
           <KeyboardAwareScrollView
