@@ -1,6 +1,17 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type AuthStackParamList = {
+  SignIn: undefined;
+  ForgotPassword: { email: string };
+  Privacy: undefined;
+};
+
+export type AuthScreenProps<Name extends keyof AuthStackParamList> = NativeStackScreenProps<
+  AuthStackParamList,
+  Name
+>;
+
 export type ParentTabParamList = {
   Dashboard: undefined;
   Tasks: undefined;
@@ -24,6 +35,9 @@ export type ParentStackParamList = {
   SyncStatus: undefined;
 
   RecoveryCode: undefined;
+  Account: undefined;
+  Parents: undefined;
+  Privacy: undefined;
 };
 
 export type ParentScreenProps<Name extends keyof ParentStackParamList> = NativeStackScreenProps<

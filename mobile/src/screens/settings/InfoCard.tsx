@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import type { IconName } from '../../components/display/Icon';
+import { ControlIconTile } from '../../components/display/IconTile';
+import { Text } from '../../components/display/Text';
+import { Card } from '../../components/layout/Card';
+import type { HueName } from '../../domain/entities';
+import { createStyles } from '../../theme/createStyles';
+
+export interface InfoCardProps {
+  icon: IconName;
+  hue: HueName;
+  title: string;
+  paragraphs: string[];
+}
+
+export function InfoCard({ icon, hue, title, paragraphs }: InfoCardProps) {
+  const styles = useStyles();
+  return (
+    <Card>
+      <View style={styles.header}>
+        <ControlIconTile icon={icon} hue={hue} />
+        <Text role="heading" variant="cardTitle" style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      {paragraphs.map((paragraph) => (
+        <Text key={paragraph} color="textSecondary">
+          {paragraph}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+}));
