@@ -13,7 +13,7 @@ export interface SeedRecords {
   transactions?: Transaction[];
 }
 
-function assignSortIndexes<Entity>(records: Entity[] = []): Entity[] {
+export function assignSortIndexes<Entity>(records: Entity[] = []): Entity[] {
   return records.map((record, sortIndex) => ({ ...record, sortIndex }));
 }
 
