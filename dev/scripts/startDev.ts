@@ -1,0 +1,90 @@
+import type { ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { CHILD_PIN, PARENT_PIN } from '@tallyberry/mobile/src/testing/builders';
+import { readFreePort } from '../backend/ports';
+import { createDatabaseIfMissing } from '../backend/postgres';
+import { buildServer, formatLoopbackUrl, startServerProcess } from '../backend/serverProcess';
+import { BUILD_DIRECTORY } from '../paths';
+import { isRunning, spawnExpo, stopProcess, waitForExit } from '../processes';
+import { buildDemoFamily } from '../seeds/demo/demoFamily';
+import { COPARENT_EMAIL, OWNER_EMAIL, SEED_PASSWORD } from '../seeds/logins';
+import { ProblemError } from '../seeds/seedClient';
+import { seedFamily } from '../seeds/seedFamily';
+import { runScript } from './runScript';
+
+const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost:5432/tallyberry_dev?sslmode=disable';
+const LOG_PATH = path.join(BUILD_DIRECTORY, 'logs', 'server.log');
+
+async function seedDemoFamilyOnce(apiUrl: string): Promise<void> {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  try {
+    await seedFamily(apiUrl, await buildDemoFamily({ now: Date.now(), timeZone }));
+  } catch (error) {
+    const isSeeded = error instanceof ProblemError && error.code === 'email_taken';
+    if (!isSeeded) {
+      throw error;
+    }
+  }
+}
+
+function printSummary(previewUrl: string, apiUrl: string): void {
+  console.log(`
+  Preview     ${previewUrl}
+  Phone       Scan the QR code below with Expo Go, on this computer's network
+  Server      ${apiUrl}, logging to ${path.relative('.', LOG_PATH)}
+
+  Parents     ${OWNER_EMAIL}, ${COPARENT_EMAIL}
+  Password    ${SEED_PASSWORD}
+  Parent PIN  ${PARENT_PIN}
+  Child PIN   ${CHILD_PIN}
+`);
+}
+
+/** Waits for a termination signal or for either process to exit, then stops Metro. */
+async function superviseProcesses(server: ChildProcess, metro: ChildProcess): Promise<void> {
+  await Promise.race([
+    once(process, 'SIGINT'),
+    once(process, 'SIGTERM'),
+    waitForExit(server),
+    waitForExit(metro),
+  ]);
+  process.exitCode = metro.exitCode ?? 0;
+  await stopProcess(metro, 'SIGTERM');
+  if (!isRunning(server) && server.exitCode !== 0) {
+    throw new Error(`The server exited unexpectedly. See ${LOG_PATH}.`);
+  }
+}
+
+async function startDev(): Promise<void> {
+  const apiPort = await readFreePort('API_PORT', 8080);
+  const metroPort = await readFreePort('METRO_PORT', 8081);
+  const apiUrl = formatLoopbackUrl(apiPort);
+  const previewUrl = `http://localhost:${metroPort}`;
+  await createDatabaseIfMissing(DATABASE_URL);
+
+  console.log('Building the server…');
+  await buildServer();
+  await rm(LOG_PATH, { force: true });
+  const server = await startServerProcess({
+    databaseUrl: DATABASE_URL,
+    host: '',
+    port: apiPort,
+    allowedOrigins: [previewUrl, formatLoopbackUrl(metroPort)],
+    logPath: LOG_PATH,
+  });
+
+  try {
+    await seedDemoFamilyOnce(apiUrl);
+    printSummary(previewUrl, apiUrl);
+    const metro = spawnExpo('dev', ['start', '--port', String(metroPort)], {
+      EXPO_PUBLIC_API_PORT: String(apiPort),
+    });
+    await superviseProcesses(server, metro);
+  } finally {
+    await stopProcess(server, 'SIGTERM');
+  }
+}
+
+runScript(startDev);
