@@ -7,7 +7,10 @@ const SUGGESTED_TASK_COUNT = 5;
 const SUGGESTED_REWARD_COUNT = 4;
 
 /** An `age` outside the range that the templates cover counts as the nearest age inside it. */
-export function isSuggestedForAge({ ageMin, ageMax }: TaskTemplate | RewardTemplate, age: number): boolean {
+export function isSuggestedForAge(
+  { ageMin, ageMax }: Pick<TaskTemplate, 'ageMin' | 'ageMax'>,
+  age: number,
+): boolean {
   const clampedAge = Math.min(Math.max(age, MIN_TEMPLATE_AGE), MAX_TEMPLATE_AGE);
   return ageMin <= clampedAge && clampedAge <= ageMax;
 }

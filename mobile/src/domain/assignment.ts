@@ -1,10 +1,13 @@
 import { getAge, isInAgeRange } from './age';
-import { listDates, type LocalDate } from './calendar';
+import { addDays, listDates, type LocalDate } from './calendar';
 import type { Child, Task } from './entities';
 import { isPaused } from './pauses';
-import { getOccurrenceIndex, getOccurrenceRange, type Schedule } from './schedule';
+import { getOccurrenceIndex, getOccurrenceRange, isScheduled, type Schedule } from './schedule';
 
 export type Assignment = Pick<Task, 'childIds' | 'minAge' | 'maxAge'>;
+
+/** Six weeks hold three turns of the least frequent task: once every other week. */
+const TURN_LOOKAHEAD_DAYS = 42;
 
 export function isAssigned(task: Assignment, child: Child, date: LocalDate): boolean {
   return !child.archived && task.childIds.includes(child.id) && isInAgeRange(getAge(child, date), task);
@@ -25,4 +28,19 @@ export function findTurnChild(
     .filter((child) => !occurrenceDates.every((occurrenceDate) => isPaused(child, occurrenceDate)))
     .sort((left, right) => (left.id < right.id ? -1 : 1));
   return participants[getOccurrenceIndex(task, date) % participants.length];
+}
+
+/** The turns of a rotating task from `today`, each with its first day that is not in the past. */
+export function listUpcomingTurns(
+  task: Assignment & Schedule,
+  children: Child[],
+  today: LocalDate,
+): { date: LocalDate; child: Child }[] {
+  return listDates({ startDate: today, endDate: addDays(today, TURN_LOOKAHEAD_DAYS) })
+    .filter((date) => isScheduled(task, date))
+    .filter((date) => date === today || date === getOccurrenceRange(task, date).startDate)
+    .flatMap((date) => {
+      const child = findTurnChild(task, children, date);
+      return child ? [{ date, child }] : [];
+    });
 }

@@ -11,6 +11,7 @@ export const MAX_TEXT_LENGTH = {
 
 export const INTEGER_RANGE = {
   taskValue: { min: 1, max: 1000 },
+  age: { min: 0, max: 99 },
   rewardCost: { min: 1, max: 10_000 },
   weeklyStock: { min: 1, max: 1000 },
   deduction: { min: 1, max: 1000 },

@@ -14,7 +14,10 @@ function getWeekdays(schedule: Schedule): number[] {
   return getRecurrence(schedule) === 'daily' ? schedule.weekdays : ALL_WEEKDAYS;
 }
 
-function isScheduledWeek({ alternateWeekStart }: Schedule, date: LocalDate): boolean {
+export function isScheduledWeek(
+  { alternateWeekStart }: Pick<Schedule, 'alternateWeekStart'>,
+  date: LocalDate,
+): boolean {
   return alternateWeekStart === null || (getWeekIndex(date) - getWeekIndex(alternateWeekStart)) % 2 === 0;
 }
 

@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PageBannerContext } from '../components/layout/PageBannerContext';
+import { HouseRuleEditorScreen } from '../screens/houseRules/HouseRuleEditorScreen';
+import { HouseRulesScreen } from '../screens/houseRules/HouseRulesScreen';
+import { RewardEditorScreen } from '../screens/rewards/RewardEditorScreen';
 import { ConnectionBanner } from '../screens/sync/ConnectionBanner';
+import { TaskEditorScreen } from '../screens/tasks/TaskEditorScreen';
 import { ParentTabs } from './ParentTabs';
 import type { ParentStackParamList } from './types';
 
@@ -11,6 +15,10 @@ export function ParentNavigator() {
     <PageBannerContext value={<ConnectionBanner audience="parent" />}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={ParentTabs} />
+        <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+        <Stack.Screen name="RewardEditor" component={RewardEditorScreen} />
+        <Stack.Screen name="HouseRules" component={HouseRulesScreen} />
+        <Stack.Screen name="HouseRuleEditor" component={HouseRuleEditorScreen} />
       </Stack.Navigator>
     </PageBannerContext>
   );

@@ -31,6 +31,7 @@ export type ParentStackParamList = {
   TaskEditor: { taskId?: string; templateId?: string };
   RewardEditor: { rewardId?: string; templateId?: string };
   HouseRules: undefined;
+  HouseRuleEditor: { houseRuleId?: string };
 
   SyncStatus: undefined;
 

@@ -7,11 +7,9 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles';
-import { useTheme } from '../../theme/ThemeProvider';
-import { FLOATING_BUTTON_CLEARANCE } from '../controls/FloatingButton';
 import { SnackbarOutlet } from '../snackbar/SnackbarOutlet';
 import { PageBannerContext } from './PageBannerContext';
-import { useBottomInset, usePageColumnStyle } from './usePageContentStyle';
+import { useBottomInset, usePageColumnStyle, usePageContentStyle } from './usePageContentStyle';
 import { useRefreshControl } from './useRefreshControl';
 
 /** Space kept below the focused input, so that its error stays visible above the keyboard. */
@@ -43,17 +41,16 @@ export function Page({
   children,
 }: PageProps) {
   const styles = useStyles();
-  const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const columnStyle = usePageColumnStyle(isWide);
+  const contentStyle = usePageContentStyle({ isWide, hasFloatingAction: Boolean(floatingAction) });
   const refreshControl = useRefreshControl(onRefresh);
   const banner = useContext(PageBannerContext);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const safeAreaStyle = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const bodyInset = footer ? 0 : bottomInset;
-  const paddingBottom = bodyInset + (floatingAction ? FLOATING_BUTTON_CLEARANCE : spacing.xl);
 
   return (
     <View style={[styles.page, safeAreaStyle]}>
@@ -70,7 +67,7 @@ export function Page({
             bottomOffset={footerHeight + FOCUSED_INPUT_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            contentContainerStyle={[columnStyle, styles.content, { paddingBottom }]}
+            contentContainerStyle={[contentStyle, styles.content]}
           >
             {children}
           </KeyboardAwareScrollView>
@@ -107,7 +104,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   page: { flex: 1, backgroundColor: colors.background },
   header: { gap: spacing.md, paddingVertical: spacing.md },
   body: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.md },
+  content: { gap: spacing.md },
   overlay: { position: 'absolute', bottom: spacing.lg, gap: spacing.md },
   footer: { backgroundColor: colors.background },
   footerContent: { gap: spacing.sm, paddingVertical: spacing.md },

@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/ThemeProvider';
+import { FLOATING_BUTTON_CLEARANCE } from '../controls/FloatingButton';
 
 /** Returns the bottom safe-area inset, or 0 where a tab bar already covers it. */
 export function useBottomInset(): number {
@@ -23,7 +24,8 @@ export function usePageColumnStyle(isWide: boolean): ViewStyle {
 }
 
 /** Returns the `contentContainerStyle` for a list inside a `Page` with `isScrollable={false}`. */
-export function usePageContentStyle({ isWide = false } = {}): ViewStyle {
+export function usePageContentStyle({ isWide = false, hasFloatingAction = false } = {}): ViewStyle {
   const { spacing } = useTheme();
-  return { ...usePageColumnStyle(isWide), flexGrow: 1, paddingBottom: useBottomInset() + spacing.xl };
+  const paddingBottom = useBottomInset() + (hasFloatingAction ? FLOATING_BUTTON_CLEARANCE : spacing.xl);
+  return { ...usePageColumnStyle(isWide), flexGrow: 1, paddingBottom };
 }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
@@ -17,6 +17,8 @@ export interface SheetContentProps {
   footer?: ReactNode;
   /** When false, the content has no padding and must scroll by itself. */
   isScrollable?: boolean;
+  /** Takes all the height that it can, so that filtering its content does not move the toolbar. */
+  isFullHeight?: boolean;
   /** Makes the sheet ask before it is dismissed. */
   hasUnsavedChanges?: boolean;
   children: ReactNode;
@@ -31,10 +33,12 @@ export function SheetContent({
   toolbar,
   footer,
   isScrollable = true,
+  isFullHeight = false,
   hasUnsavedChanges = false,
   children,
 }: SheetContentProps) {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const { requestClose, setHasUnsavedChanges } = useSheetControls();
 
   useEffect(() => {
@@ -43,7 +47,7 @@ export function SheetContent({
   }, [hasUnsavedChanges, setHasUnsavedChanges]);
 
   return (
-    <>
+    <View style={[styles.content, isFullHeight && { height }]}>
       <View style={styles.header}>
         {onBack ? <IconButton icon="chevron-back" accessibilityLabel="Back" onPress={onBack} /> : leading}
         <View style={styles.titles}>
@@ -71,11 +75,12 @@ export function SheetContent({
         children
       )}
       {footer && <View style={styles.footer}>{footer}</View>}
-    </>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  content: { flexShrink: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

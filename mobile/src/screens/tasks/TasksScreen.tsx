@@ -1,6 +1,42 @@
-import { Page } from '../../components/layout/Page';
-import { PageHeader } from '../../components/layout/PageHeader';
+import { useCallback } from 'react';
+import { TASK_TEMPLATES } from '../../catalog/taskTemplates';
+import { buildTaskDraftFromTemplate } from '../../catalog/templateDrafts';
+import { isAssigned } from '../../domain/assignment';
+import type { Child, Task } from '../../domain/entities';
+import { describeSchedule } from '../../domain/scheduleText';
+import { useParentNavigation } from '../../navigation/types';
+import { useReorderTasks, useRestoreTask, useTasks } from '../../queries/tasks';
+import { useToday } from '../../queries/time';
+import { RecordListPage } from '../records/RecordListPage';
+import { describeTask } from './taskText';
+
+const TEMPLATE_SUMMARIES = TASK_TEMPLATES.map((template) => ({
+  ...template,
+  amount: template.suggestedValue,
+  description: describeSchedule(buildTaskDraftFromTemplate(template, [])),
+}));
 
 export function TasksScreen() {
-  return <Page header={<PageHeader title="Tasks" />}>{null}</Page>;
+  const navigation = useParentNavigation();
+  const today = useToday();
+  const tasks = useTasks();
+  const reorder = useReorderTasks();
+  const restore = useRestoreTask();
+  const isAssignedTo = useCallback((task: Task, child: Child) => isAssigned(task, child, today), [today]);
+
+  return (
+    <RecordListPage
+      noun="task"
+      records={tasks}
+      templates={TEMPLATE_SUMMARIES}
+      emptyMessage="Chores, homework, kind deeds: start with two or three small ones."
+      summarizeRecord={(task) => ({ ...task, amount: task.value, description: describeTask(task) })}
+      isAssignedTo={isAssignedTo}
+      onOpenEditor={({ recordId, templateId }) =>
+        navigation.navigate('TaskEditor', { taskId: recordId, templateId })
+      }
+      reorder={reorder}
+      restore={restore}
+    />
+  );
 }
