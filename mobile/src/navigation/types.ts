@@ -47,3 +47,17 @@ export type ParentScreenProps<Name extends keyof ParentStackParamList> = NativeS
 >;
 
 export const useParentNavigation = useNavigation<NativeStackNavigationProp<ParentStackParamList>>;
+
+export type ChildTabParamList = {
+  ChildTasks: undefined;
+  ChildStore: undefined;
+  ChildBadges: undefined;
+};
+
+export type ChildStackParamList = {
+  ChildTabs: undefined;
+  ChildHistory: undefined;
+  ChildHouseRules: undefined;
+};
+
+export const useChildNavigation = useNavigation<NativeStackNavigationProp<ChildStackParamList>>;

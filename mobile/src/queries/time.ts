@@ -1,5 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import type { LocalDate } from '../domain/calendar';
+import { canChildUndo } from '../domain/decisions';
+import type { Usage } from '../domain/usageLimits';
 import { useServices } from '../services/ServicesContext';
 import { createRequiredContext } from '../utils/createRequiredContext';
 
@@ -21,4 +23,10 @@ function subscribeToSeconds(listener: () => void): () => void {
 export function useCurrentMinute(): number {
   const { clock } = useServices();
   return useSyncExternalStore(subscribeToSeconds, () => roundDownToMinute(clock.now()));
+}
+
+/** Becomes false when the child's time to undo `usage` ends. */
+export function useCanChildUndo(usage: Usage): boolean {
+  const { clock } = useServices();
+  return useSyncExternalStore(subscribeToSeconds, () => canChildUndo(usage, clock.now()));
 }

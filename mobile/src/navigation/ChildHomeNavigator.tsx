@@ -1,0 +1,33 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useChild } from '../queries/children';
+import { CelebrationHost } from '../screens/childHome/celebration/CelebrationHost';
+import { ChildHistoryScreen } from '../screens/childHome/ChildHistoryScreen';
+import { ChildHomeProvider, type ExitAction } from '../screens/childHome/ChildHomeProvider';
+import { ChildHouseRulesScreen } from '../screens/childHome/ChildHouseRulesScreen';
+import { ChildTabs } from './ChildTabs';
+import type { ChildStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<ChildStackParamList>();
+
+interface ChildHomeNavigatorProps {
+  childId: string;
+  exitAction: ExitAction;
+}
+
+/** Everything that a child sees once their profile is open. */
+export function ChildHomeNavigator({ childId, exitAction }: ChildHomeNavigatorProps) {
+  const child = useChild(childId);
+  if (!child) return null;
+
+  return (
+    <ChildHomeProvider key={childId} child={child} exitAction={exitAction}>
+      <CelebrationHost>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="ChildTabs" component={ChildTabs} />
+          <Stack.Screen name="ChildHistory" component={ChildHistoryScreen} />
+          <Stack.Screen name="ChildHouseRules" component={ChildHouseRulesScreen} />
+        </Stack.Navigator>
+      </CelebrationHost>
+    </ChildHomeProvider>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useBalance } from '../../../queries/children';
+import { useServices } from '../../../services/ServicesContext';
+import { useTimeout } from '../../../utils/useTimeout';
+import { useChildHome } from '../ChildHomeProvider';
+import { BurstAnimation } from './BurstAnimation';
+import {
+  buildCelebrationMessage,
+  formatCelebrationMessage,
+  type CelebrationViewProps,
+} from './celebrationMessage';
+import { FullScreenCelebration } from './FullScreenCelebration';
+import { QuietCelebration } from './QuietCelebration';
+import { useCelebration } from './useCelebration';
+
+/** Long enough to see the tile and the balance change. Each new completion restarts it. */
+const PRESENTATION_DELAY_MS = 1100;
+const BASE_DURATION_MS = 2800;
+const DURATION_PER_LINE_MS = 900;
+
+/** Renders bursts and celebrations above `children`. It must fill the window, as bursts use window coordinates. */
+export function CelebrationHost({ children }: { children: ReactNode }) {
+  return (
+    <View style={styles.host}>
+      {children}
+      <Bursts />
+      <PendingCelebration />
+    </View>
+  );
+}
+
+function Bursts() {
+  const bursts = useStore(useChildHome().celebrationStore, (state) => state.bursts);
+  return (
+    <View pointerEvents="none" style={styles.bursts}>
+      {bursts.map((burst) => (
+        <BurstAnimation key={burst.transaction.id} burst={burst} />
+      ))}
+    </View>
+  );
+}
+
+function PendingCelebration() {
+  const { child, currency } = useChildHome();
+  const balance = useBalance(child.id).data?.current;
+  const { celebration, dismissCelebration } = useCelebration();
+  if (!celebration || balance === undefined) return null;
+
+  const message = buildCelebrationMessage(celebration, { childName: child.name, balance, currency });
+  return (
+    <TimedCelebration key={celebration.lastCompletion?.id} message={message} onDismiss={dismissCelebration} />
+  );
+}
+
+function TimedCelebration({ message, onDismiss }: CelebrationViewProps) {
+  const { displayMode } = useChildHome();
+  const { playHaptic } = useServices();
+  const [isVisible, setIsVisible] = useState(false);
+
+  function showCelebration() {
+    setIsVisible(true);
+    playHaptic('success');
+    AccessibilityInfo.announceForAccessibility(formatCelebrationMessage(message));
+  }
+
+  useTimeout(showCelebration, PRESENTATION_DELAY_MS);
+  useTimeout(onDismiss, isVisible ? BASE_DURATION_MS + message.lines.length * DURATION_PER_LINE_MS : null);
+
+  if (!isVisible) return null;
+  const CelebrationView = displayMode === 'teen' ? QuietCelebration : FullScreenCelebration;
+  return <CelebrationView message={message} onDismiss={onDismiss} />;
+}
+
+const styles = StyleSheet.create({
+  host: { flex: 1 },
+  bursts: { position: 'absolute', inset: 0, overflow: 'hidden' },
+});

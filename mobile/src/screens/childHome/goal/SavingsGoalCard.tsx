@@ -1,0 +1,85 @@
+import { View } from 'react-native';
+import { PillButton } from '../../../components/controls/PillButton';
+import { Touchable } from '../../../components/controls/Touchable';
+import { ProgressBar } from '../../../components/display/ProgressBar';
+import { Text } from '../../../components/display/Text';
+import { Card } from '../../../components/layout/Card';
+import { formatCredits, formatNumber } from '../../../domain/currency';
+import type { Reward } from '../../../domain/entities';
+import { createStyles } from '../../../theme/createStyles';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { useChildHome } from '../ChildHomeProvider';
+import { ChildIconTile } from '../tiles/ChildIconTile';
+
+interface SavingsGoalCardProps {
+  goal: Reward;
+  savedAmount: number;
+  onChange: () => void;
+  onRedeem: () => void;
+}
+
+export function SavingsGoalCard({ goal, savedAmount, onChange, onRedeem }: SavingsGoalCardProps) {
+  const styles = useStyles();
+  const { coin, colors } = useTheme();
+  const { currency, displayMode } = useChildHome();
+  const isTeen = displayMode === 'teen';
+  const isReached = savedAmount >= goal.cost;
+  const title = `${isReached ? 'Saved up' : 'Saving'} for ${goal.title}`;
+  const savedText = formatNumber(Math.min(savedAmount, goal.cost));
+
+  return (
+    <Card style={[styles.card, isTeen && styles.teenCard]}>
+      <Touchable
+        aria-label={`${title}, ${savedText} of ${formatCredits(goal.cost, currency)}`}
+        accessibilityHint="Changes your goal"
+        feedback="fade"
+        onPress={() => onChange()}
+        style={styles.button}
+      >
+        <ChildIconTile icon={goal.icon} size={isTeen ? 40 : 52} />
+        <View style={styles.details}>
+          <View style={styles.titleRow}>
+            <Text variant={isTeen ? 'label' : 'cardTitle'} maxFontSizeMultiplier={1.5} style={styles.title}>
+              {title}
+            </Text>
+            {!isReached && (
+              <Text
+                variant="smallLabel"
+                maxFontSizeMultiplier={1.5}
+              >{`${savedText} / ${formatNumber(goal.cost)}`}</Text>
+            )}
+          </View>
+          <ProgressBar
+            progress={savedAmount / goal.cost}
+            height={isTeen ? 4 : 12}
+            color={isTeen ? colors.primary : coin.fill}
+            accessibilityLabel="Savings goal"
+          />
+        </View>
+      </Touchable>
+      {isReached && (
+        <PillButton
+          label="Get it!"
+          variant="primary"
+          accessibilityLabel={`Get it! ${goal.title}`}
+          onPress={onRedeem}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ radius, spacing }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md, borderRadius: radius.childTile },
+  teenCard: { borderRadius: radius.control },
+  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 44 },
+  details: { flex: 1, gap: 6 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+}));

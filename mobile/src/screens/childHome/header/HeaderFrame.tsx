@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SceneBackground } from '../../../components/art/SceneBackground';
+import { Text } from '../../../components/display/Text';
+import { createStyles } from '../../../theme/createStyles';
+import { useChildHome } from '../ChildHomeProvider';
+import { ExitButton } from './ExitButton';
+import { TeenBackground } from './TeenBackground';
+
+const OVERSCROLL_HEIGHT = 600;
+
+interface HeaderFrameProps {
+  leading?: ReactNode;
+  title: string;
+  /** Not rendered in the teen display. */
+  mascot: ReactNode;
+  children: ReactNode;
+}
+
+export function HeaderFrame({ leading, title, mascot, children }: HeaderFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTeen = useChildHome().displayMode === 'teen';
+
+  return (
+    <View>
+      <View style={styles.overscrollBackground} />
+      <View style={[styles.frame, { paddingTop: insets.top }]}>
+        {isTeen ? <TeenBackground /> : <SceneBackground />}
+        <View style={styles.titleRow}>
+          {leading}
+          <Text
+            role="heading"
+            variant={isTeen ? 'button' : 'sheetTitle'}
+            color="onScene"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <ExitButton />
+        </View>
+        <View style={styles.body}>
+          <View style={styles.content}>{children}</View>
+          {!isTeen && <View style={styles.mascot}>{mascot}</View>}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ gradient, radius, spacing }) => ({
+  overscrollBackground: {
+    position: 'absolute',
+    top: -OVERSCROLL_HEIGHT,
+    width: '100%',
+    height: OVERSCROLL_HEIGHT,
+    backgroundColor: gradient[0],
+  },
+  frame: {
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+    backgroundColor: gradient[0],
+    overflow: 'hidden',
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  title: { flex: 1 },
+  body: { flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.md },
+  content: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
+  mascot: { alignSelf: 'flex-end', paddingBottom: spacing.sm },
+}));

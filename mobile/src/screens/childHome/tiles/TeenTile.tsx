@@ -1,0 +1,93 @@
+import { View } from 'react-native';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Icon } from '../../../components/display/Icon';
+import { IconTile } from '../../../components/display/IconTile';
+import { ProgressBar } from '../../../components/display/ProgressBar';
+import { Text } from '../../../components/display/Text';
+import { formatNumber } from '../../../domain/currency';
+import { createStyles } from '../../../theme/createStyles';
+import type { TileContentProps, TileLayoutProps } from './tileProps';
+
+const STATE_ICONS = {
+  available: { name: 'ellipse-outline', color: 'inputBorder' },
+  pending: { name: 'time', color: 'warning' },
+  done: { name: 'checkmark-circle', color: 'success' },
+  greyed: { name: 'lock-closed-outline', color: 'inputBorder' },
+} as const;
+
+export function TeenTile(props: TileLayoutProps) {
+  const styles = useStyles();
+  const { icon, amount, appearance, actionLabel, accessibilityLabel, isDisabled, onPress } = props;
+  const isAvailable = appearance === 'available';
+
+  return (
+    <View style={[styles.card, isAvailable && styles.availableCard]}>
+      <Touchable
+        aria-label={accessibilityLabel}
+        disabled={isDisabled}
+        feedback="fade"
+        onPress={() => onPress()}
+        style={styles.button}
+      >
+        <IconTile icon={icon} size={40} isGreyed={!isAvailable} />
+        <TeenTileTexts {...props} />
+        <Text variant="label" color={isAvailable ? 'text' : 'textSecondary'} maxFontSizeMultiplier={1.3}>
+          {formatNumber(amount)}
+        </Text>
+        {actionLabel === undefined ? (
+          <Icon size={26} {...STATE_ICONS[appearance]} />
+        ) : (
+          <Icon size={26} name="arrow-forward-circle" color="primary" />
+        )}
+      </Touchable>
+      {props.secondaryButtons}
+    </View>
+  );
+}
+
+function TeenTileTexts({ title, appearance, statuses, progress }: TileContentProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.texts}>
+      <Text
+        variant="label"
+        color={appearance === 'available' ? 'text' : 'textSecondary'}
+        maxFontSizeMultiplier={1.6}
+      >
+        {title}
+      </Text>
+      {statuses.length > 0 && (
+        <Text variant="footnote" color={statuses[0]?.color ?? 'textSecondary'} maxFontSizeMultiplier={1.6}>
+          {statuses.map(({ text }) => text).join(' · ')}
+        </Text>
+      )}
+      {progress !== undefined && (
+        <View style={styles.progress}>
+          <ProgressBar progress={progress} height={4} accessibilityLabel={`Saved for ${title}`} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+  },
+  availableCard: { backgroundColor: colors.surface },
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  progress: { marginTop: spacing.xs },
+}));

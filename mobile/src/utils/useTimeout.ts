@@ -1,0 +1,12 @@
+import { useEffect, useEffectEvent } from 'react';
+
+/** Calls `onTimeout` once, `delayMs` after mounting or after `delayMs` changes. A null `delayMs` cancels it. */
+export function useTimeout(onTimeout: () => void, delayMs: number | null): void {
+  const handleTimeout = useEffectEvent(onTimeout);
+
+  useEffect(() => {
+    if (delayMs === null) return;
+    const timer = setTimeout(() => handleTimeout(), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
+}
