@@ -3,6 +3,10 @@ import { PageBannerContext } from '../components/layout/PageBannerContext';
 import { HouseRuleEditorScreen } from '../screens/houseRules/HouseRuleEditorScreen';
 import { HouseRulesScreen } from '../screens/houseRules/HouseRulesScreen';
 import { RewardEditorScreen } from '../screens/rewards/RewardEditorScreen';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { RecoveryCodeScreen } from '../screens/account/RecoveryCodeScreen';
+import { ParentsScreen } from '../screens/settings/ParentsScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { ConnectionBanner } from '../screens/sync/ConnectionBanner';
 import { TaskEditorScreen } from '../screens/tasks/TaskEditorScreen';
 import { ParentTabs } from './ParentTabs';
@@ -19,6 +23,10 @@ export function ParentNavigator() {
         <Stack.Screen name="RewardEditor" component={RewardEditorScreen} />
         <Stack.Screen name="HouseRules" component={HouseRulesScreen} />
         <Stack.Screen name="HouseRuleEditor" component={HouseRuleEditorScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
+        <Stack.Screen name="Parents" component={ParentsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </PageBannerContext>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../../components/display/Icon';
 import { ControlIconTile } from '../../components/display/IconTile';
@@ -11,9 +12,10 @@ export interface InfoCardProps {
   hue: HueName;
   title: string;
   paragraphs: string[];
+  children?: ReactNode;
 }
 
-export function InfoCard({ icon, hue, title, paragraphs }: InfoCardProps) {
+export function InfoCard({ icon, hue, title, paragraphs, children }: InfoCardProps) {
   const styles = useStyles();
   return (
     <Card>
@@ -28,6 +30,7 @@ export function InfoCard({ icon, hue, title, paragraphs }: InfoCardProps) {
           {paragraph}
         </Text>
       ))}
+      {children}
     </Card>
   );
 }

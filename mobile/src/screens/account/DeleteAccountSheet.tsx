@@ -1,0 +1,24 @@
+import { useDeleteAccount, useSession } from '../../queries/account';
+import type { SettingsSheetProps } from '../settings/SettingsRow';
+import { DeletionSheet } from './DeletionSheet';
+import { UnsyncedChangesWarning } from './UnsyncedChangesWarning';
+
+export function DeleteAccountSheet({ onClose }: SettingsSheetProps) {
+  const { parent } = useSession();
+  const deleteAccount = useDeleteAccount();
+  const effect = parent?.familyId
+    ? 'The family and its history stay with the other parents.'
+    : 'Your email and password are removed from the server.';
+
+  return (
+    <DeletionSheet
+      title="Delete your account?"
+      message={`${effect} This can't be undone.`}
+      confirmLabel="Delete my account"
+      onDelete={deleteAccount.mutateAsync}
+      onClose={onClose}
+    >
+      <UnsyncedChangesWarning outcome="lost" />
+    </DeletionSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { MAX_TEXT_LENGTH } from '../../domain/limits';
+import { createOptionalTextSchema } from '../../domain/validation';
+import { useSession, useSetDisplayName } from '../../queries/account';
+import { useRequestForm } from '../auth/useRequestForm';
+import { FormSheet } from '../settings/FormSheet';
+import type { SettingsSheetProps } from '../settings/SettingsRow';
+
+const displayNameSchema = z.object({ displayName: createOptionalTextSchema(MAX_TEXT_LENGTH.displayName) });
+
+export function DisplayNameSheet({ onClose }: SettingsSheetProps) {
+  const { parent } = useSession();
+  const setDisplayName = useSetDisplayName();
+  const form = useRequestForm({
+    schema: displayNameSchema,
+    defaultValues: { displayName: parent?.displayName ?? '' },
+    onSubmit: ({ displayName }) => setDisplayName.mutateAsync(displayName).then(onClose),
+  });
+
+  return (
+    <FormSheet title="Your name" subtitle="Your family sees it in the history" form={form} onClose={onClose}>
+      <FormTextField
+        autoFocus
+        control={form.control}
+        name="displayName"
+        label="Name"
+        placeholder="Mum, Dad, Alex…"
+        autoCapitalize="words"
+        autoComplete="given-name"
+        returnKeyType="done"
+        onSubmitEditing={form.submitForm}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { Button } from '../../components/controls/Button';
+import { NoticeBanner } from '../../components/feedback/NoticeBanner';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Page } from '../../components/layout/Page';
+import { PageHeader } from '../../components/layout/PageHeader';
+import type { ParentScreenProps } from '../../navigation/types';
+import { useCreateRecoveryCode, useSession } from '../../queries/account';
+import { CURRENT_PASSWORD_INPUT_PROPS } from '../auth/credentialInputProps';
+import { SubmitButton } from '../auth/SubmitButton';
+import { CopyableCode } from '../settings/CopyableCode';
+import { InfoCard } from '../settings/InfoCard';
+import { usePasswordForm } from './usePasswordForm';
+
+export function RecoveryCodeScreen({ navigation }: ParentScreenProps<'RecoveryCode'>) {
+  const { parent } = useSession();
+  const { data: recoveryCode, mutateAsync: createRecoveryCode } = useCreateRecoveryCode();
+  const form = usePasswordForm(createRecoveryCode);
+  const header = <PageHeader title="Recovery code" onBack={() => navigation.goBack()} />;
+
+  if (recoveryCode !== undefined) {
+    return (
+      <Page
+        header={header}
+        footer={<Button label="I've saved it" variant="secondary" onPress={() => navigation.goBack()} />}
+      >
+        <InfoCard
+          icon="checkmark-circle"
+          hue="green"
+          title="Here's your code"
+          paragraphs={['Keep it in a password manager or on paper, away from the children. It works once.']}
+        >
+          <CopyableCode name="Recovery code" code={recoveryCode} />
+        </InfoCard>
+        <NoticeBanner tone="warning" icon="eye-off-outline" message="Save it now. It won't be shown again." />
+      </Page>
+    );
+  }
+
+  return (
+    <Page header={header} footer={<SubmitButton label="Create code" form={form} />}>
+      <InfoCard
+        icon="key"
+        hue="gold"
+        title="Your way back in"
+        paragraphs={[
+          'Tallyberry sends no email. If you forget your password, this code lets you set a new one.',
+        ]}
+      >
+        <FormTextField
+          control={form.control}
+          name="password"
+          label="Your password"
+          {...CURRENT_PASSWORD_INPUT_PROPS}
+          returnKeyType="go"
+          onSubmitEditing={form.submitForm}
+        />
+      </InfoCard>
+      {parent?.hasRecoveryCode && (
+        <NoticeBanner
+          tone="warning"
+          icon="swap-horizontal"
+          message="A new code replaces the one you have now."
+        />
+      )}
+    </Page>
+  );
+}

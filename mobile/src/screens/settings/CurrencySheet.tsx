@@ -1,0 +1,30 @@
+import { FormProvider } from 'react-hook-form';
+import { useFamily, useUpdateFamily } from '../../queries/family';
+import { useRequestForm } from '../auth/useRequestForm';
+import { CurrencyFields } from './CurrencyFields';
+import { buildCurrency, currencySchema } from './familySchemas';
+import { FormSheet } from './FormSheet';
+import type { SettingsSheetProps } from './SettingsRow';
+
+export function CurrencySheet({ onClose }: SettingsSheetProps) {
+  const { currencyName, currencySingular } = useFamily();
+  const updateFamily = useUpdateFamily({ isErrorInline: true });
+  const form = useRequestForm({
+    schema: currencySchema,
+    defaultValues: { currencyName, currencySingular: currencySingular ?? '' },
+    onSubmit: (values) => updateFamily.mutateAsync(buildCurrency(values)).then(onClose),
+  });
+
+  return (
+    <FormSheet
+      title="Currency"
+      subtitle="Only the name changes, not the balances"
+      form={form}
+      onClose={onClose}
+    >
+      <FormProvider {...form}>
+        <CurrencyFields />
+      </FormProvider>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,30 @@
+import { FormTextField } from '../../components/forms/FormTextField';
+import { useFamily, useUpdateFamily } from '../../queries/family';
+import { useRequestForm } from '../auth/useRequestForm';
+import { familyNameSchema } from './familySchemas';
+import { FormSheet } from './FormSheet';
+import type { SettingsSheetProps } from './SettingsRow';
+
+export function FamilyNameSheet({ onClose }: SettingsSheetProps) {
+  const { name } = useFamily();
+  const updateFamily = useUpdateFamily({ isErrorInline: true });
+  const form = useRequestForm({
+    schema: familyNameSchema,
+    defaultValues: { name },
+    onSubmit: (fields) => updateFamily.mutateAsync(fields).then(onClose),
+  });
+
+  return (
+    <FormSheet title="Rename your family" form={form} onClose={onClose}>
+      <FormTextField
+        autoFocus
+        control={form.control}
+        name="name"
+        label="Family name"
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={form.submitForm}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import { OptionRow } from '../../components/controls/OptionRow';
+import { Icon } from '../../components/display/Icon';
+import { Text } from '../../components/display/Text';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { InputBox } from '../../components/forms/InputBox';
+import { Divider } from '../../components/layout/Divider';
+import { Sheet } from '../../components/sheets/Sheet';
+import { formatTimestamp } from '../../domain/calendar';
+import { formatTime } from '../../domain/dateText';
+import { useUpdateDeviceSettings } from '../../queries/deviceSettings';
+import { useCurrentMinute } from '../../queries/time';
+import { createStyles } from '../../theme/createStyles';
+import {
+  describeTimeZone,
+  formatTimeZone,
+  isSupportedTimeZone,
+  listTimeZones,
+  searchTimeZones,
+} from './timeZones';
+import { useDeviceTimeZone } from './useDeviceTimeZone';
+
+interface TimeZoneSheetProps {
+  timeZone: string;
+  onSelect: (timeZone: string) => void;
+  onClose: () => void;
+}
+
+export function TimeZoneSheet({ timeZone, onSelect, onClose }: TimeZoneSheetProps) {
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const deviceTimeZone = useDeviceTimeZone();
+  const updateDeviceSettings = useUpdateDeviceSettings();
+  const now = formatTimestamp(useCurrentMinute());
+  const zones = query.trim() ? searchTimeZones(query) : listTimeZones([timeZone, deviceTimeZone ?? timeZone]);
+
+  function handleSelect(zone: string): void {
+    // A parent who chose a zone is not then offered the phone's.
+    updateDeviceSettings.mutate({ acknowledgedTimeZone: deviceTimeZone });
+    onSelect(zone);
+    onClose();
+  }
+
+  // Support is checked per row, so that only the rendered rows pay for it.
+  const renderZone = (zone: string) =>
+    isSupportedTimeZone(zone) ? (
+      <OptionRow
+        title={formatTimeZone(zone)}
+        subtitle={zone === deviceTimeZone ? "This device's time zone" : describeTimeZone(zone)}
+        trailing={
+          <Text variant="footnote" color="textSecondary">
+            {formatTime(now, zone)}
+          </Text>
+        }
+        isSelected={zone === timeZone}
+        onPress={() => handleSelect(zone)}
+      />
+    ) : null;
+
+  return (
+    <Sheet
+      title="Time zone"
+      subtitle="Daily tasks start again at midnight here"
+      isScrollable={false}
+      onClose={onClose}
+      toolbar={
+        <InputBox
+          aria-label="Search for a city or country"
+          placeholder="Search for a city or country"
+          leading={<Icon name="search" color="textSecondary" />}
+          autoCorrect={false}
+          returnKeyType="search"
+          value={query}
+          onChangeText={setQuery}
+        />
+      }
+    >
+      <FlatList
+        data={zones}
+        keyExtractor={(zone) => zone}
+        renderItem={({ item }) => renderZone(item)}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <EmptyState
+            isCompact
+            pose="sleep"
+            title="No match"
+            message="Try your country or a big city near you."
+          />
+        }
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+      />
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  // A fixed basis keeps the search field still while the results change.
+  list: { flexBasis: 560, flexGrow: 0 },
+  listContent: { paddingHorizontal: spacing.lg },
+}));
