@@ -25,7 +25,6 @@ export async function deleteAccount(context: AccountContext, password: string): 
   await syncLoop.syncOnce();
   await syncLoop.runBetweenCycles(async () => {
     await callAccountApi(context, (api) => api.deleteAccount(password));
-    await session.eraseDatabase();
-    await session.endSession('accountDeleted');
+    await session.removeAccount();
   });
 }

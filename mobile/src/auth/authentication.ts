@@ -31,11 +31,10 @@ export async function verifyPassword(context: AccountContext, password: string):
 
 /** Syncs, then erases the device's data. Data with unsynced changes stays for the family's next sign-in. */
 export async function signOut({ apiUrl, database, session, syncLoop }: AccountContext): Promise<void> {
-  await syncLoop.syncOnce();
+  if ((await database.read(countQueuedChanges)) > 0) await syncLoop.syncOnce();
   const { token } = session.store.getState();
-  const changeCount = await database.read(countQueuedChanges);
-  await session.endSession(changeCount > 0 ? 'unsyncedChangesKept' : null);
+  await session.endSession();
 
   // The device has discarded the token, so offline the server's session is left to expire.
-  void Promise.allSettled([createAccountApi(apiUrl, token).signOut()]);
+  if (token !== null) void Promise.allSettled([createAccountApi(apiUrl, token).signOut()]);
 }

@@ -16,11 +16,11 @@ function getFamilyId(context: AccountContext): string {
 
 /** `repeatCode` is the server's answer when an earlier attempt succeeded but its response was lost. */
 async function sendRepeatable(context: AccountContext, request: FamilyRequest, repeatCode: ErrorCode) {
-  try {
-    await callAccountApi(context, request);
-  } catch (error) {
-    if (!hasErrorCode(error, repeatCode)) throw error;
-  }
+  await callAccountApi(context, (api) =>
+    request(api).catch((error: unknown) => {
+      if (!hasErrorCode(error, repeatCode)) throw error;
+    }),
+  );
 }
 
 async function enterFamily(context: AccountContext, request: FamilyRequest): Promise<void> {
@@ -32,8 +32,7 @@ async function enterFamily(context: AccountContext, request: FamilyRequest): Pro
 function exitFamily(context: AccountContext, request: FamilyRequest): Promise<void> {
   return context.syncLoop.runBetweenCycles(async () => {
     await sendRepeatable(context, request, 'not_family_member');
-    await context.session.eraseDatabase();
-    await context.session.updateParent({ ...getParent(context), familyId: null, role: null });
+    await context.session.removeFamily();
   });
 }
 

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { ApiError } from '../api/ApiError';
+import { ApiError, hasErrorCode } from '../api/ApiError';
 import { countQueuedChanges } from '../database/changeQueue';
 import type { Database, Executor } from '../database/openDatabase';
 import { findSyncState, resetDatabase } from '../database/syncState';
@@ -21,6 +21,8 @@ export interface SessionState extends StoredSession {
   signOutReason: SignOutReason | null;
 }
 
+const SIGNED_OUT: StoredSession = { parent: null, token: null };
+
 /**
  * Empties the database for `familyId` if it holds another family's data, unless that would lose
  * unsynced changes. Returns the number of changes that prevented it.
@@ -37,53 +39,70 @@ async function assignDatabase(executor: Executor, familyId: string | null): Prom
 /** Holds who is signed in, and keeps the local database tied to that parent's family. */
 export async function loadSession(stores: SessionStores, database: Database) {
   const runExclusive = createMutex();
+  const store = createStore<SessionState>(() => ({
+    ...SIGNED_OUT,
+    foreignChangeCount: 0,
+    signOutReason: null,
+  }));
 
-  async function buildState(
-    session: StoredSession,
-    signOutReason: SignOutReason | null,
-  ): Promise<SessionState> {
-    const familyId = session.parent?.familyId ?? null;
-    const foreignChangeCount = await database.write((executor) => assignDatabase(executor, familyId));
-    return { parent: session.parent, token: session.token, foreignChangeCount, signOutReason };
+  function assignDatabaseTo(parent: Parent | null): Promise<number> {
+    return database.write((executor) => assignDatabase(executor, parent?.familyId ?? null));
   }
 
-  const initialState = await buildState(await loadStoredSession(stores), null);
-  const store = createStore(() => initialState);
+  async function saveSession({ parent, token }: StoredSession, reason: SignOutReason | null = null) {
+    await saveStoredSession(stores, { parent, token });
+    const foreignChangeCount = await assignDatabaseTo(parent);
+    const signOutReason = parent === null && foreignChangeCount > 0 ? 'unsyncedChangesKept' : reason;
+    store.setState({ parent, token, foreignChangeCount, signOutReason });
+  }
 
-  function saveSession(
-    fields: Partial<StoredSession>,
-    signOutReason: SignOutReason | null = null,
-  ): Promise<void> {
-    return runExclusive(async () => {
-      const session = { ...store.getState(), ...fields };
-      await saveStoredSession(stores, session);
-      store.setState(await buildState(session, signOutReason));
+  /** Erases first, so that a crash between the two steps cannot leave the data behind. */
+  async function eraseAndSaveSession(session: StoredSession, reason: SignOutReason | null = null) {
+    await database.write((executor) => resetDatabase(executor, null));
+    await saveSession(session, reason);
+  }
+
+  /** Transitions run one at a time, so the state that one checks is the state that it changes. */
+  function runTransition(transition: (state: SessionState) => Promise<void>): Promise<void> {
+    return runExclusive(() => transition(store.getState()));
+  }
+
+  /** Skips `transition` for a late response, to a request whose `requestToken` is no longer the session's. */
+  function runIfCurrent(requestToken: string | null, transition: (state: SessionState) => Promise<void>) {
+    return runTransition(async (state) => {
+      if (state.token !== null && state.token === requestToken) await transition(state);
     });
   }
 
-  const eraseDatabase = () => database.write((executor) => resetDatabase(executor, null));
-  const endSession = (reason: SignOutReason | null) => saveSession({ parent: null, token: null }, reason);
-
-  /** Does nothing if the session has changed since a request was sent with `requestToken`. */
-  async function replaceToken(requestToken: string | null, token: string | null): Promise<void> {
-    if (store.getState().token === requestToken) await saveSession({ token });
-  }
+  const storedSession = await loadStoredSession(stores);
+  store.setState({ ...storedSession, foreignChangeCount: await assignDatabaseTo(storedSession.parent) });
 
   return {
     store,
-    startSession: (session: { parent: Parent; token: string }) => saveSession(session),
-    updateParent: (parent: Parent) => saveSession({ parent }),
-    endSession,
-    eraseDatabase,
-    replaceToken,
-    discardForeignChanges: async (): Promise<void> => {
-      await eraseDatabase();
-      await saveSession({});
-    },
-    /** Drops the token after a 401. The parent, the data and the queue stay for the next sign-in. */
-    handleRequestError: async (requestToken: string | null, error: unknown): Promise<void> => {
-      if (error instanceof ApiError && error.status === 401) await replaceToken(requestToken, null);
-    },
+    startSession: (session: { parent: Parent; token: string }) => runTransition(() => saveSession(session)),
+    /** Erases the family's data, unless it has unsynced changes. */
+    endSession: () => runTransition(() => saveSession(SIGNED_OUT)),
+    discardForeignChanges: () => runTransition((state) => eraseAndSaveSession(state)),
+    removeAccount: () => runTransition(() => eraseAndSaveSession(SIGNED_OUT, 'accountDeleted')),
+    removeFamily: () =>
+      runTransition(({ parent, token }) =>
+        eraseAndSaveSession({ parent: parent && { ...parent, familyId: null, role: null }, token }),
+      ),
+    /** Never takes the device out of its family: sync learns of that by a 403, and tells the parent why. */
+    updateParent: (received: Parent) =>
+      runTransition(async ({ parent, token }) => {
+        if (parent?.uid !== received.uid) return;
+        await saveSession({ parent: { ...received, familyId: parent.familyId ?? received.familyId }, token });
+      }),
+    renewToken: (requestToken: string, token: string) =>
+      runIfCurrent(requestToken, ({ parent }) => saveSession({ parent, token })),
+    /** A 401 drops only the token: the data and the queue stay. Losing access to the family erases them. */
+    handleRequestError: (requestToken: string | null, error: unknown) =>
+      runIfCurrent(requestToken, async ({ parent }) => {
+        if (error instanceof ApiError && error.status === 401) await saveSession({ parent, token: null });
+        if (hasErrorCode(error, 'not_family_member'))
+          await eraseAndSaveSession(SIGNED_OUT, 'familyAccessLost');
+      }),
   };
 }
 

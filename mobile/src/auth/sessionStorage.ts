@@ -29,10 +29,11 @@ function saveItem(store: KeyValueStore, key: string, value: string | null): Prom
   return value === null ? store.removeItem(key) : store.setItem(key, value);
 }
 
+/** Saves the parent first, so that a crash between the two stores cannot pair one parent with another's token. */
 export async function saveStoredSession(
   stores: SessionStores,
   { parent, token }: StoredSession,
 ): Promise<void> {
-  await saveItem(stores.secureStore, TOKEN_KEY, token);
   await saveItem(stores.settingsStore, PARENT_KEY, parent && JSON.stringify(parent));
+  await saveItem(stores.secureStore, TOKEN_KEY, token);
 }

@@ -1,4 +1,3 @@
-import { hasErrorCode } from '../api/ApiError';
 import { createSyncTransport } from '../api/syncTransport';
 import type { Database } from '../database/openDatabase';
 import type { Services } from '../services/types';
@@ -21,15 +20,11 @@ export function createSyncContext(
   if (!credentials) return null;
 
   const { token, familyId } = credentials;
-  const onTokenRenewal = (renewedToken: string) => session.replaceToken(token, renewedToken);
+  const onTokenRenewal = (renewedToken: string) => session.renewToken(token, renewedToken);
   const { push, pull } = createSyncTransport({ apiUrl, token, familyId, onTokenRenewal });
 
   async function handleError(error: unknown): Promise<never> {
     await session.handleRequestError(token, error);
-    if (hasErrorCode(error, 'not_family_member') && session.store.getState().parent?.familyId === familyId) {
-      await session.eraseDatabase();
-      await session.endSession('familyAccessLost');
-    }
     throw error;
   }
 

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 
 /** A calendar day in the family's time zone, as `YYYY-MM-DD`. Two of them compare as strings. */
 export type LocalDate = string;
@@ -17,9 +17,17 @@ const MILLISECONDS_PER_DAY = 86_400_000;
 /** 1970-01-05. */
 const FIRST_MONDAY_EPOCH_DAY = 4;
 
+/**
+ * Returns `timeZone`, or the device's own zone if its zone data lacks that name, as an old phone lacks
+ * `Europe/Kyiv`. A family's devices are nearly always in the family's zone.
+ */
+export function resolveTimeZone(timeZone: string): string {
+  return IANAZone.create(timeZone).isValid ? timeZone : 'default';
+}
+
 export function getLocalDate(epochMilliseconds: number, timeZone: string): LocalDate {
-  const dateTime = DateTime.fromMillis(epochMilliseconds, { zone: timeZone });
-  if (!dateTime.isValid) throw new RangeError(`timeZone "${timeZone}" is not an IANA time zone`);
+  const dateTime = DateTime.fromMillis(epochMilliseconds, { zone: resolveTimeZone(timeZone) });
+  if (!dateTime.isValid) throw new RangeError(`epochMilliseconds ${epochMilliseconds} is not a valid time`);
   return dateTime.toISODate();
 }
 

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { addDays, getLocalDate, type LocalDate } from './calendar';
+import { addDays, getLocalDate, resolveTimeZone, type LocalDate } from './calendar';
 
 /** In this locale luxon uses its own day and month names, which avoids slow Intl calls on Hermes. */
 const LOCALE = 'en-US';
@@ -21,7 +21,7 @@ export function formatDay(date: LocalDate, today: LocalDate): string {
 
 /** The time of day in `timeZone`, such as "18:30". */
 export function formatTime(timestamp: string, timeZone: string): string {
-  return DateTime.fromISO(timestamp, { zone: timeZone, locale: LOCALE }).toFormat('H:mm');
+  return DateTime.fromISO(timestamp, { zone: resolveTimeZone(timeZone), locale: LOCALE }).toFormat('H:mm');
 }
 
 /** "Just now", "12 min ago", "3 h ago" or, before today, the day. */

@@ -23,6 +23,7 @@ export async function createRuntime(services: RuntimeServices) {
   });
 
   // Child mode belongs to a family. Without one, the device has only the sign-in screen to protect.
+  if (session.store.getState().parent === null) await childMode.saveState(null);
   session.store.subscribe(({ parent }) => {
     if (parent === null) void childMode.saveState(null);
   });

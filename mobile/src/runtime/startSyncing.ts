@@ -8,8 +8,10 @@ export function startSyncing({ session, syncLoop }: Runtime, network: NetworkMon
   let isInBackground = AppState.currentState === 'background';
 
   function updateLoop(): void {
-    if (!isInBackground && getSyncCredentials(session.store.getState())) syncLoop.start();
+    const canSync = getSyncCredentials(session.store.getState()) !== null;
+    if (canSync && !isInBackground) syncLoop.start();
     else syncLoop.stop();
+    if (!canSync) syncLoop.resetState();
   }
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {

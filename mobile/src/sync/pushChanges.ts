@@ -48,8 +48,9 @@ function failRefusedChange({ database, clock, familyId }: SyncContext, change: C
   });
 }
 
+/** A proxy's 413 is about the batch. Its 400 is not, and would otherwise fail every queued change in turn. */
 function isBatchRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && (error.status === 400 || error.status === 413);
+  return error instanceof ApiError && (error.status === 413 || (error.status === 400 && error.code !== null));
 }
 
 /** Halves a batch that the server refuses as a whole, until the change at fault is alone. */

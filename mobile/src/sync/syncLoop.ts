@@ -26,22 +26,33 @@ interface SyncLoopOptions {
   getContext: () => SyncContext | null;
 }
 
+const INITIAL_STATE: SyncLoopState = { connection: 'connecting', download: null };
+
 function getDownload(download: SyncLoopState['download'], page: PullResponse): SyncLoopState['download'] {
   if (!page.hasMore) return null;
   const pageCount = page.records.transactions.length;
-  if (page.remainingCount !== null)
+  if (page.remainingCount !== null) {
     return { receivedCount: pageCount, totalCount: pageCount + page.remainingCount };
+  }
   return download && { ...download, receivedCount: download.receivedCount + pageCount };
 }
 
 /** Pushes until the queue is empty, then pulls, with one request in flight at a time. */
 export function createSyncLoop({ database, getContext }: SyncLoopOptions) {
-  const store = createStore<SyncLoopState>(() => ({ connection: 'connecting', download: null }));
+  const store = createStore(() => INITIAL_STATE);
   const runExclusive = createMutex();
-  let runController: AbortController | null = null;
+  let shouldRun = false;
+  let isRunning = false;
   let pollController = new AbortController();
   let delayController = new AbortController();
   let failureCount = 0;
+
+  function reportFailure(error: unknown): void {
+    // The session ended or changed family during the cycle, which says nothing about the connection.
+    if (error instanceof FamilyMismatchError || !getContext()) return;
+    if (!(error instanceof ApiError)) console.error('sync cycle failed on the device', error);
+    store.setState({ connection: error instanceof ApiError ? 'offline' : 'failed' });
+  }
 
   /** Returns whether the loop can go on without a delay. */
   async function runCycle(pullOptions: PullOptions): Promise<boolean> {
@@ -54,9 +65,7 @@ export function createSyncLoop({ database, getContext }: SyncLoopOptions) {
       return true;
     } catch (error) {
       if (error instanceof ApiError && error.isCancellation) return true;
-      if (error instanceof FamilyMismatchError) return false;
-      if (!(error instanceof ApiError)) console.error('sync cycle failed on the device', error);
-      store.setState({ connection: error instanceof ApiError ? 'offline' : 'failed' });
+      reportFailure(error);
       return false;
     }
   }
@@ -67,14 +76,17 @@ export function createSyncLoop({ database, getContext }: SyncLoopOptions) {
     return runCycle({ timeoutSeconds: isOnline ? LONG_POLL_SECONDS : 0, signal: pollController.signal });
   }
 
-  async function runLoop(signal: AbortSignal): Promise<void> {
-    while (!signal.aborted) {
+  async function runLoop(): Promise<void> {
+    isRunning = true;
+    while (shouldRun) {
       pollController = new AbortController();
       delayController = new AbortController();
       failureCount = (await runExclusive(runPollingCycle)) ? 0 : failureCount + 1;
-      if (failureCount > 0)
+      if (failureCount > 0) {
         await waitForDelay(getRetryDelay(failureCount, Math.random()), delayController.signal);
+      }
     }
+    isRunning = false;
   }
 
   /** Ends the long poll or the backoff delay, so that the next cycle starts now. */
@@ -96,21 +108,19 @@ export function createSyncLoop({ database, getContext }: SyncLoopOptions) {
 
   return {
     store,
+    /** A loop that was stopped but has not finished its cycle continues, so two never run together. */
     start(): void {
-      if (runController) return;
-      runController = new AbortController();
-      void runLoop(runController.signal);
+      shouldRun = true;
+      if (!isRunning) void runLoop();
     },
     stop(): void {
-      runController?.abort();
-      runController = null;
+      shouldRun = false;
       interruptWait();
     },
+    resetState: () => store.setState(INITIAL_STATE),
     runBetweenCycles,
-    /** Runs one cycle, whether or not the loop is started. A failure shows in `store`. */
-    async syncOnce(): Promise<void> {
-      await runBetweenCycles(() => runCycle({ timeoutSeconds: 0 }));
-    },
+    /** Runs one cycle, whether or not the loop is started, and returns whether it succeeded. */
+    syncOnce: () => runBetweenCycles(() => runCycle({ timeoutSeconds: 0 })),
     handleNetworkChange(isConnected: boolean): void {
       if (!isConnected) store.setState({ connection: 'offline' });
       interruptWait();
