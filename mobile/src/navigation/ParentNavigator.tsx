@@ -9,6 +9,7 @@ import { ParentsScreen } from '../screens/settings/ParentsScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { ConnectionBanner } from '../screens/sync/ConnectionBanner';
 import { TaskEditorScreen } from '../screens/tasks/TaskEditorScreen';
+import { SyncStatusScreen } from '../screens/sync/SyncStatusScreen';
 import { ParentTabs } from './ParentTabs';
 import type { ParentStackParamList } from './types';
 
@@ -27,6 +28,7 @@ export function ParentNavigator() {
         <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
         <Stack.Screen name="Parents" component={ParentsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       </Stack.Navigator>
     </PageBannerContext>
   );

@@ -1,4 +1,5 @@
 import { NoticeBanner } from '../../components/feedback/NoticeBanner';
+import { formatNumber } from '../../domain/currency';
 import { formatCount } from '../../domain/text';
 import { useParentNavigation } from '../../navigation/types';
 import { useSession } from '../../queries/account';
@@ -25,27 +26,31 @@ function ChildBanner() {
   return connection === 'offline' ? <OfflineBanner /> : null;
 }
 
-function ParentBanner() {
+function FailureBanner({ message }: { message: string }) {
   const navigation = useParentNavigation();
-  const connection = useConnection();
-  const queuedCount = useQueuedChangeCount().data ?? 0;
-  const failedCount = useFailedChanges().data?.length ?? 0;
-
-  if (connection === 'offline') {
-    return <OfflineBanner detail={queuedCount > 0 ? `${queuedCount} to sync` : undefined} />;
-  }
-  if (connection !== 'failed' && failedCount === 0) return null;
-
   return (
     <NoticeBanner
       tone="danger"
       icon="alert-circle-outline"
-      message={
-        failedCount > 0 ? `${formatCount(failedCount, 'change')} didn't sync` : "This device can't sync"
-      }
+      message={message}
       detail="See why"
       onPress={() => navigation.navigate('SyncStatus')}
     />
+  );
+}
+
+function ParentBanner() {
+  const connection = useConnection();
+  const queuedCount = useQueuedChangeCount().data ?? 0;
+  const failedCount = useFailedChanges().data?.length ?? 0;
+  const queueDetail = queuedCount > 0 ? `${formatNumber(queuedCount)} to sync` : undefined;
+
+  if (connection === 'failed') return <FailureBanner message="This device can't sync" />;
+  return (
+    <>
+      {connection === 'offline' && <OfflineBanner detail={queueDetail} />}
+      {failedCount > 0 && <FailureBanner message={`${formatCount(failedCount, 'change')} didn't sync`} />}
+    </>
   );
 }
 
