@@ -1,9 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
-import { useSheetControls } from './SheetContext';
+import { useSheetControls, useUnsavedChanges } from './SheetContext';
 
 export interface SheetContentProps {
   title: string;
@@ -39,12 +39,8 @@ export function SheetContent({
 }: SheetContentProps) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const { requestClose, setHasUnsavedChanges } = useSheetControls();
-
-  useEffect(() => {
-    setHasUnsavedChanges(hasUnsavedChanges);
-    return () => setHasUnsavedChanges(false);
-  }, [hasUnsavedChanges, setHasUnsavedChanges]);
+  const { requestClose } = useSheetControls();
+  useUnsavedChanges(hasUnsavedChanges);
 
   return (
     <View style={[styles.content, isFullHeight && { height }]}>

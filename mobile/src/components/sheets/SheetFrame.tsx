@@ -27,10 +27,16 @@ export function SheetFrame({ onClose, children }: SheetFrameProps) {
   const animation = useSheetAnimation();
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [isClosing, setIsClosing] = useState(false);
 
-  const closeSheet = () => animation.animateExit(onClose);
+  const closeSheet = () => {
+    Keyboard.dismiss();
+    setIsClosing(true);
+    animation.animateExit(onClose);
+  };
 
   const requestClose = () => {
+    if (isClosing) return;
     Keyboard.dismiss();
     if (hasUnsavedChanges) {
       // Dismissing the question itself returns to the form.
@@ -57,7 +63,7 @@ export function SheetFrame({ onClose, children }: SheetFrameProps) {
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
-          pointerEvents="box-none"
+          pointerEvents={isClosing ? 'none' : 'box-none'}
           style={styles.panelArea}
         >
           <GestureDetector gesture={animation.createSwipeGesture(requestClose)}>
@@ -68,7 +74,9 @@ export function SheetFrame({ onClose, children }: SheetFrameProps) {
             >
               <View style={styles.handle} />
               <View style={isConfirmingDiscard ? styles.hiddenContent : styles.content}>
-                <SheetContext value={{ requestClose, setHasUnsavedChanges }}>{children}</SheetContext>
+                <SheetContext value={{ requestClose, closeSheet, setHasUnsavedChanges }}>
+                  {children}
+                </SheetContext>
               </View>
               {isConfirmingDiscard && (
                 <DiscardConfirmation onDiscard={closeSheet} onCancel={() => setIsConfirmingDiscard(false)} />
@@ -76,9 +84,7 @@ export function SheetFrame({ onClose, children }: SheetFrameProps) {
             </Animated.View>
           </GestureDetector>
         </KeyboardAvoidingView>
-        <TopOverlay>
-          <SnackbarOutlet />
-        </TopOverlay>
+        <TopOverlay>{!isClosing && <SnackbarOutlet />}</TopOverlay>
       </GestureHandlerRootView>
     </Modal>
   );
