@@ -1,0 +1,108 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { SectionList, View, type SectionListProps } from 'react-native';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { RowCardCell } from '../../components/layout/RowCardCell';
+import { SectionHeading } from '../../components/layout/SectionHeading';
+import { Sheet } from '../../components/sheets/Sheet';
+import type { LocalDate } from '../../domain/calendar';
+import { formatDay } from '../../domain/dateText';
+import type { Child, Transaction } from '../../domain/entities';
+import { useToday } from '../../queries/time';
+import { useHistory } from '../../queries/transactions';
+import { createStyles } from '../../theme/createStyles';
+import { HistoryRow } from './HistoryRow';
+import type { Audience, Viewpoint } from './transactionText';
+import { UndoAction } from './UndoAction';
+import { useViewpoint } from './useViewpoint';
+
+interface DaySection {
+  key: LocalDate;
+  data: Transaction[];
+}
+
+interface HistoryListProps extends Pick<
+  SectionListProps<Transaction>,
+  'contentContainerStyle' | 'refreshControl' | 'onScroll'
+> {
+  child: Child;
+  audience: Audience;
+  /** Scrolls with the list. */
+  header?: ReactElement;
+}
+
+/** `transactions` must be sorted by day. */
+function groupByDay(transactions: Transaction[]): DaySection[] {
+  const sections: DaySection[] = [];
+  for (const transaction of transactions) {
+    const lastSection = sections.at(-1);
+    if (lastSection?.key === transaction.localDate) lastSection.data.push(transaction);
+    else sections.push({ key: transaction.localDate, data: [transaction] });
+  }
+  return sections;
+}
+
+/** A child's transactions by day, read a page at a time. Pressing one opens the sheet that can undo it. */
+export function HistoryList({ child, audience, header, ...listProps }: HistoryListProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const viewpoint = useViewpoint(child, audience);
+  const history = useHistory(child.id);
+  const sections = useMemo(() => groupByDay(history.data ?? []), [history.data]);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedTransaction = history.data?.find(({ id }) => id === selectedId);
+
+  const loadNextPage = () => {
+    if (history.hasNextPage && !history.isFetching) void history.fetchNextPage();
+  };
+
+  return (
+    <>
+      <SectionList
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={14}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <QueryContent query={history} fallbackStyle={styles.heading}>
+            {() => <EmptyHistory viewpoint={viewpoint} />}
+          </QueryContent>
+        }
+        renderSectionHeader={({ section }) => (
+          <View style={styles.heading}>
+            <SectionHeading title={formatDay(section.key, today)} />
+          </View>
+        )}
+        renderItem={({ item, index, section }) => (
+          <RowCardCell isFirst={index === 0} isLast={index === section.data.length - 1}>
+            <HistoryRow transaction={item} viewpoint={viewpoint} onPress={setSelectedId} />
+          </RowCardCell>
+        )}
+        onEndReached={loadNextPage}
+        {...listProps}
+      />
+      {selectedTransaction && (
+        <Sheet title={formatDay(selectedTransaction.localDate, today)} onClose={() => setSelectedId(null)}>
+          <HistoryRow transaction={selectedTransaction} viewpoint={viewpoint} />
+          <UndoAction transaction={selectedTransaction} audience={audience} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function EmptyHistory({ viewpoint: { audience, childName } }: { viewpoint: Viewpoint }) {
+  const subject = audience === 'child' ? 'you earn and spend' : `${childName} earns and spends`;
+  return (
+    <EmptyState
+      isCompact
+      pose="sleep"
+      title="Nothing here yet"
+      message={`Everything ${subject} will show here.`}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  heading: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+}));
