@@ -1,6 +1,6 @@
 import { rewardRepository, taskRepository } from '../database/records';
 import type { RewardDraft, TaskDraft } from '../domain/drafts';
-import type { Reward, Task } from '../domain/entities';
+import { findActiveCopy } from '../domain/templateCopies';
 import { isRewardAssigned } from '../domain/visibility';
 import { defineCommand, type WriteScope } from './context';
 import { editReward, insertReward } from './rewards';
@@ -10,10 +10,6 @@ interface QuickStart {
   childId: string;
   tasks: TaskDraft[];
   rewards: RewardDraft[];
-}
-
-function findActiveCopy<Entity extends Task | Reward>(records: Entity[], templateId: string | null) {
-  return records.find((record) => record.active && templateId !== null && record.templateId === templateId);
 }
 
 async function assignTask(scope: WriteScope, draft: TaskDraft, childId: string): Promise<void> {

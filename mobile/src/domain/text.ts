@@ -14,3 +14,11 @@ export function formatList(items: string[]): string {
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** "5 tasks and 1 reward", without the kind that has none. */
+export function formatTaskAndRewardCounts(taskCount: number, rewardCount: number): string {
+  return formatList([
+    ...(taskCount > 0 ? [formatCount(taskCount, 'task')] : []),
+    ...(rewardCount > 0 ? [formatCount(rewardCount, 'reward')] : []),
+  ]);
+}
