@@ -1,5 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PageBannerContext } from '../components/layout/PageBannerContext';
+import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
+import { ChildDetailScreen } from '../screens/children/ChildDetailScreen';
+import { ChildEditorScreen } from '../screens/children/ChildEditorScreen';
+import { ChildrenScreen } from '../screens/children/ChildrenScreen';
 import { HouseRuleEditorScreen } from '../screens/houseRules/HouseRuleEditorScreen';
 import { HouseRulesScreen } from '../screens/houseRules/HouseRulesScreen';
 import { RewardEditorScreen } from '../screens/rewards/RewardEditorScreen';
@@ -20,6 +24,10 @@ export function ParentNavigator() {
     <PageBannerContext value={<ConnectionBanner audience="parent" />}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={ParentTabs} />
+        <Stack.Screen name="Approvals" component={ApprovalsScreen} />
+        <Stack.Screen name="Children" component={ChildrenScreen} />
+        <Stack.Screen name="ChildDetail" component={ChildDetailScreen} />
+        <Stack.Screen name="ChildEditor" component={ChildEditorScreen} />
         <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
         <Stack.Screen name="RewardEditor" component={RewardEditorScreen} />
         <Stack.Screen name="HouseRules" component={HouseRulesScreen} />

@@ -28,19 +28,15 @@ const HISTORY_PAGE_SIZE = 40;
 const MAX_UNFULFILLED_COUNT = 100;
 const MAX_UNCELEBRATED_DAYS = 30;
 
-export function usePendingTransactions() {
+/** One read, so that an approved redemption moves from the first list to the second in one render. */
+export function useApprovals() {
   return useDatabaseQuery({
-    key: ['pendingTransactions'],
+    key: ['approvals'],
     tables: [transactions],
-    read: listPendingTransactions,
-  });
-}
-
-export function useUnfulfilledRedemptions() {
-  return useDatabaseQuery({
-    key: ['unfulfilledRedemptions'],
-    tables: [transactions],
-    read: (executor) => listUnfulfilledRedemptions(executor, MAX_UNFULFILLED_COUNT),
+    read: async (executor) => ({
+      pendingTransactions: await listPendingTransactions(executor),
+      unfulfilledRedemptions: await listUnfulfilledRedemptions(executor, MAX_UNFULFILLED_COUNT),
+    }),
   });
 }
 

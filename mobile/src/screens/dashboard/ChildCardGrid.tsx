@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Touchable } from '../../components/controls/Touchable';
+import { Icon } from '../../components/display/Icon';
+import { Text } from '../../components/display/Text';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
+import { useParentNavigation } from '../../navigation/types';
+import { useActiveChildren, useChildSummaries, type ChildSummary } from '../../queries/children';
+import { createStyles } from '../../theme/createStyles';
+import { useTheme } from '../../theme/ThemeProvider';
+import { useIsTablet } from '../../theme/useIsTablet';
+import { ChildCard } from './ChildCard';
+import type { QuickAction } from './quickActions/types';
+
+const CARD_HEIGHT = 170;
+
+interface ChildCardGridProps {
+  onAction: (action: QuickAction, childId: string) => void;
+}
+
+export function ChildCardGrid({ onAction }: ChildCardGridProps) {
+  const { radius } = useTheme();
+  const activeChildren = useActiveChildren();
+  const summariesQuery = useChildSummaries();
+  const skeleton = (
+    <Skeleton>
+      <Grid
+        cells={activeChildren.map(({ id }) => (
+          <SkeletonBlock key={id} height={CARD_HEIGHT} borderRadius={radius.card} />
+        ))}
+      />
+    </Skeleton>
+  );
+
+  const renderCard = (summary: ChildSummary) => (
+    <ChildCard
+      key={summary.child.id}
+      summary={summary}
+      onAction={(action) => onAction(action, summary.child.id)}
+    />
+  );
+
+  return (
+    <QueryContent query={summariesQuery} skeleton={skeleton}>
+      {(summaries) => <Grid cells={[...summaries.map(renderCard), <AddChildTile key="addChild" />]} />}
+    </QueryContent>
+  );
+}
+
+function Grid({ cells }: { cells: ReactElement[] }) {
+  const styles = useStyles();
+  const width = useIsTablet() ? '50%' : '100%';
+  return (
+    <View style={styles.grid}>
+      {cells.map((cell) => (
+        <View key={cell.key} style={[styles.cell, { width }]}>
+          {cell}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function AddChildTile() {
+  const styles = useStyles();
+  const navigation = useParentNavigation();
+  return (
+    <Touchable
+      aria-label="Add child"
+      onPress={() => navigation.navigate('ChildEditor', {})}
+      style={styles.addTile}
+    >
+      <Icon name="add" color="primary" />
+      <Text variant="label" color="primary">
+        Add child
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing, touchSize }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2 },
+  cell: { padding: spacing.md / 2 },
+  addTile: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: touchSize.primaryAction,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.disabled,
+    borderRadius: radius.card,
+  },
+}));

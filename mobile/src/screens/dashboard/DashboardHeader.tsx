@@ -1,0 +1,34 @@
+import { DateTime } from 'luxon';
+import { PageHeader } from '../../components/layout/PageHeader';
+import { formatDate } from '../../domain/dateText';
+import { useFamily } from '../../queries/family';
+import { useConnection, useQueuedChangeCount } from '../../queries/sync';
+import { useCurrentMinute, useToday } from '../../queries/time';
+import { KioskButton } from './KioskButton';
+
+function getGreeting(now: number, timeZone: string): string {
+  const { hour } = DateTime.fromMillis(now, { zone: timeZone });
+  if (hour < 4 || hour >= 18) return 'Good evening';
+  return hour < 12 ? 'Good morning' : 'Good afternoon';
+}
+
+/** Null while there is no connection: the banner says so. */
+function useSyncLabel(): string | null {
+  const connection = useConnection();
+  const { data: queuedCount } = useQueuedChangeCount();
+  if (connection !== 'online' || queuedCount === undefined) return null;
+  return queuedCount > 0 ? 'Syncing…' : 'Synced';
+}
+
+export function DashboardHeader() {
+  const greeting = getGreeting(useCurrentMinute(), useFamily().timeZone);
+  const date = formatDate(useToday(), 'cccc d LLLL');
+  const syncLabel = useSyncLabel();
+  return (
+    <PageHeader
+      title={greeting}
+      subtitle={syncLabel ? `${date} · ${syncLabel}` : date}
+      action={<KioskButton />}
+    />
+  );
+}

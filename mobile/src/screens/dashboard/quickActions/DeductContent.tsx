@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { Button } from '../../../components/controls/Button';
+import { CoinAmount } from '../../../components/display/CoinAmount';
+import { IconTile } from '../../../components/display/IconTile';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { ListRow } from '../../../components/layout/ListRow';
+import { RowGroup } from '../../../components/layout/RowGroup';
+import { useSheetSubmit } from '../../../components/sheets/useSheetSubmit';
+import type { Balance } from '../../../domain/balance';
+import { formatCredits, type Currency } from '../../../domain/currency';
+import { INTEGER_RANGE } from '../../../domain/limits';
+import { useBalance } from '../../../queries/children';
+import { useFamily } from '../../../queries/family';
+import { useHouseRules } from '../../../queries/houseRules';
+import { useDeductCredits } from '../../../queries/transactions';
+import { AmountForm } from '../../children/AmountForm';
+import { ChildSheetContent } from '../../children/ChildSheetContent';
+import type { QuickActionProps } from './types';
+
+function describeDeduction(amount: number, { current }: Balance, currency: Currency): string {
+  if (current === 0) return `There are no ${currency.currencyName} to deduct`;
+  if (amount > current) return `Only ${formatCredits(current, currency)} can be deducted`;
+  return `That leaves ${formatCredits(current - amount, currency)}`;
+}
+
+export function DeductContent({ child, onSaved, onManageItems }: QuickActionProps) {
+  const family = useFamily();
+  const houseRules = useHouseRules();
+  const { data: balance } = useBalance(child.id);
+  const submitDeduction = useSheetSubmit(useDeductCredits(), onSaved);
+  const [isCustom, setIsCustom] = useState(false);
+  const title = `Deduct ${family.currencyName}`;
+
+  if (isCustom) {
+    return (
+      <AmountForm
+        child={child}
+        title={title}
+        amountLabel="Amount"
+        range={INTEGER_RANGE.deduction}
+        initialAmount={INTEGER_RANGE.deduction.min}
+        reasonPlaceholder="What happened?"
+        submitLabel="Deduct"
+        describeEffect={(amount) => balance && describeDeduction(amount, balance, family)}
+        onSubmit={(values) => submitDeduction({ childId: child.id, ...values })}
+        onBack={() => setIsCustom(false)}
+      />
+    );
+  }
+
+  return (
+    <ChildSheetContent
+      child={child}
+      title={title}
+      footer={
+        <>
+          <Button
+            label="Custom reason and amount"
+            icon="create-outline"
+            variant="tinted"
+            size="medium"
+            onPress={() => setIsCustom(true)}
+          />
+          <Button
+            label={houseRules.length > 0 ? 'Edit house rules' : 'Add house rules'}
+            variant="text"
+            size="medium"
+            onPress={onManageItems}
+          />
+        </>
+      }
+    >
+      {houseRules.length === 0 ? (
+        <EmptyState
+          isCompact
+          title="No house rules yet"
+          message="Agree a few together, and each is one tap from here."
+        />
+      ) : (
+        <RowGroup>
+          {houseRules.map(({ id, title: reason, icon, amount }) => (
+            <ListRow
+              key={id}
+              title={reason}
+              leading={<IconTile icon={icon} />}
+              trailing={<CoinAmount isSigned amount={-amount} />}
+              onPress={() => submitDeduction({ childId: child.id, houseRuleId: id, reason, amount })}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </ChildSheetContent>
+  );
+}
