@@ -21,6 +21,7 @@ import { selectFlow, type Flow } from './selectFlow';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 function FlowContent({ flow, records }: { flow: Flow; records: FamilyRecords | null }) {
+  const childMode = useChildMode();
   const { showSnackbar } = useSnackbar();
   useWriteErrorListener((error) => showSnackbar({ message: describeError(error), tone: 'danger' }));
 
@@ -30,7 +31,7 @@ function FlowContent({ flow, records }: { flow: Flow; records: FamilyRecords | n
   if (flow === 'firstSync' || !records) return <FirstSyncScreen />;
   return (
     <FamilyProvider records={records}>
-      {flow === 'child' ? <ChildModeNavigator /> : <ParentNavigator />}
+      {childMode ? <ChildModeNavigator childMode={childMode} /> : <ParentNavigator />}
     </FamilyProvider>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ChildModeStatus } from '../kiosk/childMode';
 
 export type AuthStackParamList = {
   SignIn: undefined;
@@ -9,6 +10,20 @@ export type AuthStackParamList = {
 
 export type AuthScreenProps<Name extends keyof AuthStackParamList> = NativeStackScreenProps<
   AuthStackParamList,
+  Name
+>;
+
+export type ChildModeStackParamList = {
+  ProfilePicker: undefined;
+  ChildPin: { childId: string };
+  KioskProfile: { childId: string };
+  HandOver: { childId: string };
+  ParentPin: { status: ChildModeStatus };
+  ForgottenPin: undefined;
+};
+
+export type ChildModeScreenProps<Name extends keyof ChildModeStackParamList> = NativeStackScreenProps<
+  ChildModeStackParamList,
   Name
 >;
 

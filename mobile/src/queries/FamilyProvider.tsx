@@ -14,6 +14,8 @@ import { createRequiredContext } from '../utils/createRequiredContext';
 import { TodayContext, useCurrentMinute } from './time';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
+export const FAMILY_RECORDS_KEY = ['familyRecords'];
+
 /** Everything but the ledger. It is small, so it is read once and screens use it without a loading state. */
 async function readFamilyRecords(executor: Executor) {
   const family = await findFamily(executor);
@@ -36,7 +38,7 @@ export { useFamilyRecords };
 
 export function useFamilyRecordsQuery() {
   return useDatabaseQuery({
-    key: ['familyRecords'],
+    key: FAMILY_RECORDS_KEY,
     tables: [families, members, children, tasks, rewards, houseRules],
     read: readFamilyRecords,
   });

@@ -18,10 +18,18 @@ import {
   removeParent,
 } from '../auth/membership';
 import type { SessionState } from '../auth/session';
+import type { Parent } from '../domain/entities';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 export function useSession(): SessionState {
   return useStore(useRuntime().session.store);
+}
+
+/** The device's parent, for a screen that is mounted only while there is one. */
+export function useParent(): Parent {
+  const { parent } = useSession();
+  if (!parent) throw new Error('the session has no parent');
+  return parent;
 }
 
 /** These operations need the server. The screen shows their `error` inline, through `describeError`. */

@@ -1,8 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import type { ChildMode } from '../kiosk/childMode';
+import { createIdleTimer, IDLE_WARNING_SECONDS } from '../kiosk/idleTimer';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { useServices } from '../services/ServicesContext';
 import { useUpdateFamily } from './family';
+import { FAMILY_RECORDS_KEY } from './FamilyProvider';
+import { useCountdown } from './time';
 
 export function useChildMode(): ChildMode | null {
   return useStore(useRuntime().childMode);
@@ -17,12 +22,28 @@ export function useSetChildMode() {
 /** Allows kiosk for the family and starts it on this device only. */
 export function useStartKiosk() {
   const { childMode } = useRuntime();
+  const queryClient = useQueryClient();
   const updateFamily = useUpdateFamily({ isErrorInline: true });
 
   async function startKiosk(): Promise<void> {
     await updateFamily.mutateAsync({ kioskEnabled: true });
+    // With the previous family record, the kiosk would open as switched off.
+    await queryClient.refetchQueries({ queryKey: FAMILY_RECORDS_KEY });
     await childMode.saveState({ type: 'kiosk' });
   }
 
   return useMutation({ mutationFn: startKiosk, meta: { shouldReportError: true } });
+}
+
+/** Starts on mount. `warningSeconds` is null until the warning is due, and 0 at the timeout. */
+export function useIdleTimer() {
+  const { clock } = useServices();
+  const [{ getRemainingSeconds, recordActivity }] = useState(() => createIdleTimer(clock));
+
+  const warningSeconds = useCountdown(() => {
+    const remainingSeconds = getRemainingSeconds();
+    return remainingSeconds <= IDLE_WARNING_SECONDS ? remainingSeconds : null;
+  });
+
+  return { warningSeconds, recordActivity };
 }

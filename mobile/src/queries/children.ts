@@ -17,7 +17,7 @@ import type { Child } from '../domain/entities';
 import { createCommandHook } from './createCommandHook';
 import { useFamilyRecords } from './FamilyProvider';
 import { useToday } from './time';
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDatabaseQuery, type SubscriptionOptions } from './useDatabaseQuery';
 
 export type { Achievements } from '../database/childState';
 export type { ChildSummary } from '../database/childSummaries';
@@ -37,9 +37,10 @@ export function useChild(childId: string | undefined): Child | undefined {
   return useAllChildren().find((child) => child.id === childId);
 }
 
-export function useChildSummaries() {
+export function useChildSummaries(options?: SubscriptionOptions) {
   const today = useToday();
   return useDatabaseQuery({
+    ...options,
     key: ['childSummaries', today],
     tables: [children, tasks, transactions],
     read: (executor) => readChildSummaries(executor, today),

@@ -14,10 +14,13 @@ function roundDownToMinute(time: number): number {
   return time - (time % MILLISECONDS_PER_MINUTE);
 }
 
-function subscribeToSeconds(listener: () => void): () => void {
-  const timer = setInterval(listener, 1000);
+function subscribeToInterval(listener: () => void, intervalMs: number): () => void {
+  const timer = setInterval(listener, intervalMs);
   return () => clearInterval(timer);
 }
+
+const subscribeToSeconds = (listener: () => void) => subscribeToInterval(listener, 1000);
+const subscribeToQuarterSeconds = (listener: () => void) => subscribeToInterval(listener, 250);
 
 /** The time, rounded down to the minute. It polls, because a timer set for later misses a change of the clock. */
 export function useCurrentMinute(): number {
@@ -29,4 +32,9 @@ export function useCurrentMinute(): number {
 export function useCanChildUndo(usage: Usage): boolean {
   const { clock } = useServices();
   return useSyncExternalStore(subscribeToSeconds, () => canChildUndo(usage, clock.now()));
+}
+
+/** Polls `getRemainingSeconds` often enough to skip no second, and renders only when its result changes. */
+export function useCountdown<Seconds extends number | null>(getRemainingSeconds: () => Seconds): Seconds {
+  return useSyncExternalStore(subscribeToQuarterSeconds, getRemainingSeconds);
 }

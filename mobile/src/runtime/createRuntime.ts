@@ -2,6 +2,7 @@ import { loadSession } from '../auth/session';
 import { createSyncContext } from '../auth/sessionSync';
 import { openDatabase } from '../database/openDatabase';
 import { loadChildModeStore } from '../kiosk/childMode';
+import { loadPinLockout } from '../kiosk/pinLockout';
 import type { Services } from '../services/types';
 import { createSyncLoop } from '../sync/syncLoop';
 import { loadDeviceSettings } from './deviceSettings';
@@ -16,6 +17,7 @@ export async function createRuntime(services: RuntimeServices) {
   const database = await openDatabase(await services.openConnection());
   const session = await loadSession(services, database);
   const childMode = await loadChildModeStore(services.settingsStore);
+  const pinLockout = await loadPinLockout(services);
   const deviceSettings = await loadDeviceSettings(services);
   const syncLoop = createSyncLoop({
     database,
@@ -28,7 +30,7 @@ export async function createRuntime(services: RuntimeServices) {
     if (parent === null) void childMode.saveState(null);
   });
 
-  return { apiUrl: services.apiUrl, database, session, syncLoop, childMode, deviceSettings };
+  return { apiUrl: services.apiUrl, database, session, syncLoop, childMode, pinLockout, deviceSettings };
 }
 
 export type Runtime = Awaited<ReturnType<typeof createRuntime>>;

@@ -8,6 +8,7 @@ import { createStyles } from '../../theme/createStyles';
 import { SnackbarOutlet } from '../snackbar/SnackbarOutlet';
 import { TopOverlay } from '../snackbar/TopOverlay';
 import { DiscardConfirmation } from './DiscardConfirmation';
+import { ModalOverlay } from './ModalOverlay';
 import { SheetContext } from './SheetContext';
 import { useSheetAnimation } from './useSheetAnimation';
 

@@ -1,0 +1,38 @@
+import { FormProvider } from 'react-hook-form';
+import { Text } from '../../../components/display/Text';
+import { Card } from '../../../components/layout/Card';
+import { Page } from '../../../components/layout/Page';
+import { PageHeader } from '../../../components/layout/PageHeader';
+import { useResetParentPin } from '../../../queries/pins';
+import { SubmitButton } from '../../auth/SubmitButton';
+import { useRequestForm } from '../../auth/useRequestForm';
+import { EMPTY_PARENT_PIN, ParentPinFields, parentPinSchema } from '../../settings/ParentPinFields';
+import { useHashParentPin } from '../../settings/useHashParentPin';
+import { IdleLogout } from '../IdleLogout';
+
+/** Times out, so that a child who finds the device unattended cannot choose the parent PIN. */
+export function NewPinStep({ onClose }: { onClose: () => void }) {
+  const hashParentPin = useHashParentPin();
+  const resetParentPin = useResetParentPin();
+  const form = useRequestForm({
+    schema: parentPinSchema,
+    defaultValues: EMPTY_PARENT_PIN,
+    onSubmit: async ({ pin }) => resetParentPin.mutateAsync(await hashParentPin(pin)),
+  });
+
+  return (
+    <IdleLogout warningTitle="Still there?" onTimeout={onClose}>
+      <Page
+        header={<PageHeader title="Choose a new PIN" onClose={onClose} />}
+        footer={<SubmitButton label="Save PIN and unlock" form={form} />}
+      >
+        <Card>
+          <Text color="textSecondary">It replaces the parent PIN on all of your family's devices.</Text>
+          <FormProvider {...form}>
+            <ParentPinFields label="New PIN" onSubmit={form.submitForm} />
+          </FormProvider>
+        </Card>
+      </Page>
+    </IdleLogout>
+  );
+}
