@@ -11,6 +11,9 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
 }
 
 async function openClient(databaseUrl: string): Promise<Client> {
+  if (!URL.canParse(databaseUrl)) {
+    throw new Error('A database URL must have the form postgres://user:password@host:5432/name.');
+  }
   const url = new URL(databaseUrl);
   // pgx and psql default to the operating system's user; node-postgres reads only $USER, which can be unset.
   if (!url.username && !url.searchParams.has('user')) {
