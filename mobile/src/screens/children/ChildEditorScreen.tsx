@@ -14,7 +14,13 @@ import { useActiveChildren, useChild } from '../../queries/children';
 import { useToday } from '../../queries/time';
 import { useSingleSubmit } from '../../utils/useSingleSubmit';
 import { AppearanceFields } from './editor/AppearanceFields';
-import { buildChildValues, buildNewChildValues, createChildSchema, type ChildForm } from './editor/childForm';
+import {
+  buildChildValues,
+  buildNewChildValues,
+  createChildSchema,
+  type ChildFormOutput,
+  type ChildFormValues,
+} from './editor/childForm';
 import { DisplayModeField } from './editor/DisplayModeField';
 import { ProfileFields } from './editor/ProfileFields';
 import { QuickStartContent } from './editor/QuickStartContent';
@@ -34,7 +40,7 @@ function ChildEditor({ initialChild }: { initialChild: Child | undefined }) {
   const navigation = useParentNavigation();
   const siblings = useActiveChildren();
   const isNewChild = initialChild === undefined;
-  const form: ChildForm = useForm({
+  const form = useForm<ChildFormValues, unknown, ChildFormOutput>({
     resolver: zodResolver(createChildSchema(useToday(), isNewChild)),
     defaultValues: initialChild ? buildChildValues(initialChild) : buildNewChildValues(siblings),
   });

@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { PageHeader } from '../../components/layout/PageHeader';
+import { resolveTimeZone } from '../../domain/calendar';
 import { formatDate } from '../../domain/dateText';
 import { useFamily } from '../../queries/family';
 import { useConnection, useQueuedChangeCount } from '../../queries/sync';
@@ -7,7 +8,7 @@ import { useCurrentMinute, useToday } from '../../queries/time';
 import { KioskButton } from './KioskButton';
 
 function getGreeting(now: number, timeZone: string): string {
-  const { hour } = DateTime.fromMillis(now, { zone: timeZone });
+  const { hour } = DateTime.fromMillis(now, { zone: resolveTimeZone(timeZone) });
   if (hour < 4 || hour >= 18) return 'Good evening';
   return hour < 12 ? 'Good morning' : 'Good afternoon';
 }

@@ -4,8 +4,10 @@ import { Page } from '../../components/layout/Page';
 import { useParentNavigation } from '../../navigation/types';
 import { useActiveChildren, useAllChildren } from '../../queries/children';
 import { useSyncNow } from '../../queries/sync';
+import { RecoveryCodeOffer } from '../account/RecoveryCodeOffer';
 import { NoChildrenState } from '../children/NoChildrenState';
 import { useUndoSnackbar } from '../history/useUndoSnackbar';
+import { TimeZoneOffer } from '../settings/TimeZoneOffer';
 import { ApprovalsCard } from './ApprovalsCard';
 import { ChildCardGrid } from './ChildCardGrid';
 import { DashboardHeader } from './DashboardHeader';
@@ -24,6 +26,8 @@ export function DashboardScreen() {
   return (
     <Page isWide header={<DashboardHeader />} onRefresh={syncNow.mutateAsync}>
       <ApprovalsCard />
+      <TimeZoneOffer />
+      <RecoveryCodeOffer />
       {activeChildren.length > 0 ? (
         <ChildCardGrid onAction={(action, childId) => setOpenAction({ action, childId })} />
       ) : (

@@ -37,7 +37,7 @@ export function createChildSchema(today: LocalDate, isNewChild: boolean) {
 }
 
 type ChildSchema = ReturnType<typeof createChildSchema>;
-type ChildFormValues = z.input<ChildSchema>;
+export type ChildFormValues = z.input<ChildSchema>;
 export type ChildFormOutput = z.output<ChildSchema>;
 export type ChildForm = UseFormReturn<ChildFormValues, unknown, ChildFormOutput>;
 
