@@ -19,23 +19,10 @@ const FORBIDDEN_LAYERS = {
   screens: ['commands', 'database', 'sync', 'api'],
 };
 
-const layerConfigs = Object.entries(FORBIDDEN_LAYERS).map(([layer, forbiddenLayers]) => ({
-  files: [`mobile/src/${layer}/**`],
-  ignores: ['**/__tests__/**'],
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        patterns: [
-          DEV_PATTERN,
-          {
-            regex: `^(\\.\\./)+(${forbiddenLayers.join('|')})/`,
-            message: `${layer}/ must not import ${forbiddenLayers.join(', ')}.`,
-          },
-        ],
-      },
-    ],
-  },
+const layerZones = Object.entries(FORBIDDEN_LAYERS).map(([layer, forbiddenLayers]) => ({
+  target: layer,
+  from: forbiddenLayers,
+  message: `${layer}/ must not import ${forbiddenLayers.join(', ')}.`,
 }));
 
 export default defineConfig(
@@ -70,5 +57,14 @@ export default defineConfig(
     },
   },
   { files: ['mobile/**'], rules: { 'no-restricted-imports': ['error', { patterns: [DEV_PATTERN] }] } },
-  layerConfigs,
+  {
+    files: ['mobile/src/**'],
+    ignores: ['**/__tests__/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: `${import.meta.dirname}/mobile/src`, zones: layerZones },
+      ],
+    },
+  },
 );
