@@ -2,6 +2,7 @@ import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import { BUILD_DIRECTORY } from '../../dev/paths';
+import { auditAccessibility } from './accessibility';
 import { type ViewportName, VIEWPORTS } from './viewports';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
@@ -52,6 +53,9 @@ export async function captureScreen(page: Page, name: string, { minHeight = 0 } 
         path: path.join(OUTPUT_DIRECTORY, `${name}.${viewportName}.${colorScheme}.png`),
         animations: 'disabled',
       });
+    }
+    if (process.env.SCREENSHOT_AUDIT) {
+      await auditAccessibility(page, `${name}.${colorScheme}`);
     }
   }
 
