@@ -86,6 +86,7 @@ export function SheetFrame({ onClose, children }: SheetFrameProps) {
           </GestureDetector>
         </KeyboardAvoidingView>
         <TopOverlay>{!isClosing && <SnackbarOutlet />}</TopOverlay>
+        <ModalOverlay />
       </GestureHandlerRootView>
     </Modal>
   );
