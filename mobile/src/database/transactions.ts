@@ -1,7 +1,8 @@
 import { and, desc, eq, gt, gte, ne, or, sql } from 'drizzle-orm';
-import type { LocalDate } from '../domain/calendar';
+import type { DateRange, LocalDate } from '../domain/calendar';
 import type { Child, Transaction } from '../domain/entities';
 import { refreshDailyTotals } from './dailyTotals';
+import { buildLedgerCondition } from './ledgerFilter';
 import type { Executor } from './openDatabase';
 import { createRepository, getEntityColumns, type Repository } from './repository';
 import { IS_PENDING, IS_UNFULFILLED, transactions } from './schema';
@@ -43,6 +44,13 @@ export function listUnfulfilledRedemptions(executor: Executor, limit: number): P
     .where(IS_UNFULFILLED)
     .orderBy(desc(transactions.createdAt))
     .limit(limit);
+}
+
+/** Every child's transactions on the days of `range`, oldest first. */
+export function listTransactionsInRange(executor: Executor, range: DateRange): Promise<Transaction[]> {
+  return selectTransactions(executor)
+    .where(buildLedgerCondition(transactions, { childId: null, range }))
+    .orderBy(transactions.localDate, transactions.createdAt, transactions.id);
 }
 
 export type HistoryCursor = Pick<Transaction, 'localDate' | 'createdAt' | 'id'>;
