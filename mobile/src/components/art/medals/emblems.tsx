@@ -1,4 +1,4 @@
-import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 // Each emblem is centred on the origin and fits a circle of radius 28.
 
@@ -34,7 +34,7 @@ export function BeeEmblem({ colors }: EmblemProps) {
       <Ellipse cx={-8} cy={-13} rx={7} ry={11} transform="rotate(-28 -8 -13)" fill={colors.paleBlue} />
       <Ellipse cx={5} cy={-14} rx={7.5} ry={12} transform="rotate(16 5 -14)" fill={colors.white} />
       <Path d="M-18 3l-8 4 8 4Z" fill={colors.dark} />
-      <Rect x={-20} y={-7} width={43} height={28} rx={14} fill={colors.gold} />
+      <Path d="M-6 -7h15a14 14 0 0 1 14 14v0a14 14 0 0 1 -14 14h-15a14 14 0 0 1 -14 -14v0a14 14 0 0 1 14 -14Z" fill={colors.gold} />
       <Path d="M-9-6.7q-5 13.7 0 27.4l5 .3q-5-14 0-28ZM2-7q-5 14 0 28h5q-5-14 0-28Z" fill={colors.dark} />
       <Circle cx={15} cy={4} r={2.2} fill={colors.dark} />
       <Path d="M12 11q3 3 6 0" fill="none" stroke={colors.dark} strokeWidth={1.8} />
@@ -63,7 +63,7 @@ export function CrownEmblem({ colors }: EmblemProps) {
         stroke={colors.gold}
         strokeWidth={3}
       />
-      <Rect x={-19} y={11} width={38} height={8} rx={3} fill={colors.darkGold} />
+      <Path d="M-16 11h32a3 3 0 0 1 3 3v2a3 3 0 0 1 -3 3h-32a3 3 0 0 1 -3 -3v-2a3 3 0 0 1 3 -3Z" fill={colors.darkGold} />
       <Circle cx={-21} cy={-12} r={3.5} fill={colors.white} />
       <Circle cy={-20} r={4} fill={colors.white} />
       <Circle cx={21} cy={-12} r={3.5} fill={colors.white} />
@@ -150,9 +150,9 @@ export function GiftEmblem({ colors }: EmblemProps) {
         stroke={colors.gold}
         strokeWidth={4}
       />
-      <Rect x={-16} y={-4} width={32} height={25} rx={4} fill={colors.paleBlue} />
-      <Rect x={-19} y={-11} width={38} height={11} rx={3} fill={colors.white} />
-      <Rect x={-4} y={-11} width={8} height={32} fill={colors.gold} />
+      <Path d="M-12 -4h24a4 4 0 0 1 4 4v17a4 4 0 0 1 -4 4h-24a4 4 0 0 1 -4 -4v-17a4 4 0 0 1 4 -4Z" fill={colors.paleBlue} />
+      <Path d="M-16 -11h32a3 3 0 0 1 3 3v5a3 3 0 0 1 -3 3h-32a3 3 0 0 1 -3 -3v-5a3 3 0 0 1 3 -3Z" fill={colors.white} />
+      <Path d="M-4 -11h8v32h-8Z" fill={colors.gold} />
     </>
   );
 }
