@@ -4,7 +4,15 @@ import { buildStressFamily } from '../../dev/seeds/stressFamily';
 import { copyRewardTemplate, copyTaskTemplate } from '../../dev/seeds/templates';
 import { addDays } from '../../mobile/src/domain/calendar';
 import { THEME_NAMES } from '../../mobile/src/theme/palette';
-import { buildChild, buildCompletion, buildFamily, buildOpeningBalance, buildRedemption, buildTransaction, TODAY } from '../../mobile/src/testing/builders';
+import {
+  buildChild,
+  buildCompletion,
+  buildFamily,
+  buildOpeningBalance,
+  buildRedemption,
+  buildTransaction,
+  TODAY,
+} from '../../mobile/src/testing/builders';
 import { captureScreen } from '../support/capture';
 import { getCelebration, getTile, handToChild } from '../support/childHome';
 import { goOffline } from '../support/device';
@@ -62,7 +70,11 @@ async function captureCelebration(page: Page, name: string): Promise<void> {
   await page.clock.resume();
 }
 
-async function captureTabs(page: Page, prefix: string, tabNames = ['Tasks', 'Store', 'Badges']): Promise<void> {
+async function captureTabs(
+  page: Page,
+  prefix: string,
+  tabNames = ['Tasks', 'Store', 'Badges'],
+): Promise<void> {
   for (const name of tabNames) {
     await page.getByRole('tab', { name }).click();
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
@@ -137,7 +149,11 @@ test('finished day', async ({ openApp }) => {
 test('new badge', async ({ openApp }) => {
   const maya = buildChild();
   const task = copyTaskTemplate('reading-time', [maya]);
-  const page = await openApp({ children: [maya], tasks: [task], transactions: [buildCompletion(maya, task)] });
+  const page = await openApp({
+    children: [maya],
+    tasks: [task],
+    transactions: [buildCompletion(maya, task)],
+  });
   await handToChild(page, 'Maya');
   await captureCelebration(page, 'child-celebration-badge');
 });
@@ -145,7 +161,10 @@ test('new badge', async ({ openApp }) => {
 test('while you were away', async ({ openApp }) => {
   const maya = buildChild();
   const titles = ['Helped Grandma', 'Great school report'];
-  const page = await openApp({ children: [maya], transactions: titles.map((title) => buildTransaction(maya, { title })) });
+  const page = await openApp({
+    children: [maya],
+    transactions: titles.map((title) => buildTransaction(maya, { title })),
+  });
   await handToChild(page, 'Maya');
   await captureCelebration(page, 'child-celebration-away');
 });

@@ -34,7 +34,10 @@ export function BeeEmblem({ colors }: EmblemProps) {
       <Ellipse cx={-8} cy={-13} rx={7} ry={11} transform="rotate(-28 -8 -13)" fill={colors.paleBlue} />
       <Ellipse cx={5} cy={-14} rx={7.5} ry={12} transform="rotate(16 5 -14)" fill={colors.white} />
       <Path d="M-18 3l-8 4 8 4Z" fill={colors.dark} />
-      <Path d="M-6 -7h15a14 14 0 0 1 14 14v0a14 14 0 0 1 -14 14h-15a14 14 0 0 1 -14 -14v0a14 14 0 0 1 14 -14Z" fill={colors.gold} />
+      <Path
+        d="M-6 -7h15a14 14 0 0 1 14 14v0a14 14 0 0 1 -14 14h-15a14 14 0 0 1 -14 -14v0a14 14 0 0 1 14 -14Z"
+        fill={colors.gold}
+      />
       <Path d="M-9-6.7q-5 13.7 0 27.4l5 .3q-5-14 0-28ZM2-7q-5 14 0 28h5q-5-14 0-28Z" fill={colors.dark} />
       <Circle cx={15} cy={4} r={2.2} fill={colors.dark} />
       <Path d="M12 11q3 3 6 0" fill="none" stroke={colors.dark} strokeWidth={1.8} />
@@ -63,7 +66,10 @@ export function CrownEmblem({ colors }: EmblemProps) {
         stroke={colors.gold}
         strokeWidth={3}
       />
-      <Path d="M-16 11h32a3 3 0 0 1 3 3v2a3 3 0 0 1 -3 3h-32a3 3 0 0 1 -3 -3v-2a3 3 0 0 1 3 -3Z" fill={colors.darkGold} />
+      <Path
+        d="M-16 11h32a3 3 0 0 1 3 3v2a3 3 0 0 1 -3 3h-32a3 3 0 0 1 -3 -3v-2a3 3 0 0 1 3 -3Z"
+        fill={colors.darkGold}
+      />
       <Circle cx={-21} cy={-12} r={3.5} fill={colors.white} />
       <Circle cy={-20} r={4} fill={colors.white} />
       <Circle cx={21} cy={-12} r={3.5} fill={colors.white} />
@@ -150,8 +156,14 @@ export function GiftEmblem({ colors }: EmblemProps) {
         stroke={colors.gold}
         strokeWidth={4}
       />
-      <Path d="M-12 -4h24a4 4 0 0 1 4 4v17a4 4 0 0 1 -4 4h-24a4 4 0 0 1 -4 -4v-17a4 4 0 0 1 4 -4Z" fill={colors.paleBlue} />
-      <Path d="M-16 -11h32a3 3 0 0 1 3 3v5a3 3 0 0 1 -3 3h-32a3 3 0 0 1 -3 -3v-5a3 3 0 0 1 3 -3Z" fill={colors.white} />
+      <Path
+        d="M-12 -4h24a4 4 0 0 1 4 4v17a4 4 0 0 1 -4 4h-24a4 4 0 0 1 -4 -4v-17a4 4 0 0 1 4 -4Z"
+        fill={colors.paleBlue}
+      />
+      <Path
+        d="M-16 -11h32a3 3 0 0 1 3 3v5a3 3 0 0 1 -3 3h-32a3 3 0 0 1 -3 -3v-5a3 3 0 0 1 3 -3Z"
+        fill={colors.white}
+      />
       <Path d="M-4 -11h8v32h-8Z" fill={colors.gold} />
     </>
   );

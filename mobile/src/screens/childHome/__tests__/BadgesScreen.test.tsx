@@ -8,7 +8,9 @@ const reading = buildTask({ childIds: [maya.id] });
 
 /** Today is Wednesday; the task was done on Monday and Tuesday. */
 async function renderBadges() {
-  const transactions = [-2, -1].map((dayOffset) => buildCompletion(maya, reading, { localDate: addDays(TODAY, dayOffset) }));
+  const transactions = [-2, -1].map((dayOffset) =>
+    buildCompletion(maya, reading, { localDate: addDays(TODAY, dayOffset) }),
+  );
   const { user } = await renderChildHome(maya, { tasks: [reading], transactions });
   await user.press(screen.getByRole('tab', { name: 'Badges' }));
 }

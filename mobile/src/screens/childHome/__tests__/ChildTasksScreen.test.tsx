@@ -1,6 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import type { Task } from '../../../domain/entities';
-import { buildChild, buildCompletion, buildHouseRule, buildOpeningBalance, buildRedemption, buildReward, buildTask, buildTransaction, TODAY } from '../../../testing/builders';
+import {
+  buildChild,
+  buildCompletion,
+  buildHouseRule,
+  buildOpeningBalance,
+  buildRedemption,
+  buildReward,
+  buildTask,
+  buildTransaction,
+  TODAY,
+} from '../../../testing/builders';
 import { getButton, renderChildHome } from '../../../testing/renderChildHome';
 
 const maya = buildChild({ earnedBadgeIds: ['first-task'] });
@@ -29,7 +39,9 @@ describe('ChildTasksScreen', () => {
     await renderChildHome(maya, { tasks: [reading, bed] });
 
     const expected = ['Morning', 'Make your bed', 'Any time', 'Reading time'];
-    const actual = screen.getAllByText(new RegExp(expected.join('|'))).map((text): unknown => text.props.children);
+    const actual = screen
+      .getAllByText(new RegExp(expected.join('|')))
+      .map((text): unknown => text.props.children);
     expect(actual).toEqual(expected);
   });
 
@@ -37,7 +49,11 @@ describe('ChildTasksScreen', () => {
     const leo = buildChild({ name: 'Leo' });
     const task = buildTask({ childIds: [maya.id, leo.id], assignmentMode: 'exclusive' });
 
-    await renderChildHome(maya, { children: [leo], tasks: [task], transactions: [buildCompletion(leo, task)] });
+    await renderChildHome(maya, {
+      children: [leo],
+      tasks: [task],
+      transactions: [buildCompletion(leo, task)],
+    });
 
     expect(getButton('Reading time, 5 stars, done by Leo')).toBeDisabled();
   });
@@ -96,7 +112,10 @@ describe('ChildTasksScreen', () => {
   });
 
   it('reads a tile aloud in the pre-reader display', async () => {
-    const { user, services } = await renderChildHome({ ...maya, displayMode: 'preReader' }, { tasks: [reading] });
+    const { user, services } = await renderChildHome(
+      { ...maya, displayMode: 'preReader' },
+      { tasks: [reading] },
+    );
 
     await user.press(getButton('Read aloud: Reading time'));
 

@@ -1,13 +1,34 @@
 import { listBadges } from '../../../domain/badges';
-import { buildChild, buildCompletion, buildFamily, buildTask, buildTransaction } from '../../../testing/builders';
+import {
+  buildChild,
+  buildCompletion,
+  buildFamily,
+  buildTask,
+  buildTransaction,
+} from '../../../testing/builders';
 import { buildCelebrationMessage, type Celebration } from '../celebration/celebrationMessage';
 
 const maya = buildChild();
-const METRICS = { completionCount: 25, mostCompletionsInADay: 5, longestStreak: 3, lifetimeEarned: 0, redemptionCount: 0, bonusCount: 0 };
+const METRICS = {
+  completionCount: 25,
+  mostCompletionsInADay: 5,
+  longestStreak: 3,
+  lifetimeEarned: 0,
+  redemptionCount: 0,
+  bonusCount: 0,
+};
 const fourBadges = listBadges(METRICS, []).filter(({ isEarned }) => isEarned);
 
 function buildMessage(fields: Partial<Celebration>) {
-  const celebration = { isDayFinished: false, reachedGoal: undefined, badges: [], earnings: [], wasAway: false, lastCompletion: null, ...fields };
+  const celebration = {
+    isDayFinished: false,
+    reachedGoal: undefined,
+    badges: [],
+    earnings: [],
+    wasAway: false,
+    lastCompletion: null,
+    ...fields,
+  };
   return buildCelebrationMessage(celebration, { childName: 'Maya', balance: 47, currency: buildFamily() });
 }
 
@@ -15,7 +36,11 @@ describe('buildCelebrationMessage', () => {
   it('states the completion that finished the day and the new balance', () => {
     const actual = buildMessage({ isDayFinished: true, lastCompletion: buildCompletion(maya, buildTask()) });
 
-    expect(actual).toMatchObject({ title: 'All done, Maya!', amount: 5, subtitle: 'Reading time · now 47 stars' });
+    expect(actual).toMatchObject({
+      title: 'All done, Maya!',
+      amount: 5,
+      subtitle: 'Reading time · now 47 stars',
+    });
   });
 
   it('shows no amount for a completion that is pending', () => {
@@ -37,7 +62,10 @@ describe('buildCelebrationMessage', () => {
   it('features the first badge and names the others', () => {
     const actual = buildMessage({ badges: fourBadges });
 
-    expect(actual).toMatchObject({ title: 'New badge: First step', lines: [{ text: 'New badges: Busy bee, Bright spark and High five' }] });
+    expect(actual).toMatchObject({
+      title: 'New badge: First step',
+      lines: [{ text: 'New badges: Busy bee, Bright spark and High five' }],
+    });
   });
 
   it('counts more than three badges instead of naming them', () => {

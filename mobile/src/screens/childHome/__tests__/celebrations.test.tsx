@@ -3,7 +3,14 @@ import { View } from 'react-native';
 import approvalSparkles from '../../../../assets/animations/approval-sparkles.json';
 import tileConfetti from '../../../../assets/animations/tile-confetti.json';
 import { childRepository } from '../../../database/records';
-import { buildChild, buildCompletion, buildReward, buildTask, buildTransaction, NOW } from '../../../testing/builders';
+import {
+  buildChild,
+  buildCompletion,
+  buildReward,
+  buildTask,
+  buildTransaction,
+  NOW,
+} from '../../../testing/builders';
 import { findButton, getButton, renderChildHome } from '../../../testing/renderChildHome';
 
 const maya = buildChild({ earnedBadgeIds: ['first-task', 'first-bonus'] });
@@ -69,7 +76,10 @@ describe('full-screen celebration', () => {
 
   it('announces a reached savings goal', async () => {
     const reward = buildReward({ cost: 5 });
-    const { user } = await renderChildHome({ ...maya, goalRewardId: reward.id }, { tasks: [reading, bed], rewards: [reward] });
+    const { user } = await renderChildHome(
+      { ...maya, goalRewardId: reward.id },
+      { tasks: [reading, bed], rewards: [reward] },
+    );
 
     await user.press(getButton(/^Reading time, /));
 

@@ -1,6 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from '../../../domain/calendar';
-import { buildChild, buildCompletion, buildOpeningBalance, buildTask, NOW, TODAY } from '../../../testing/builders';
+import {
+  buildChild,
+  buildCompletion,
+  buildOpeningBalance,
+  buildTask,
+  NOW,
+  TODAY,
+} from '../../../testing/builders';
 import { findButton, getButton, renderChildHome } from '../../../testing/renderChildHome';
 import * as taskDescription from '../tasks/describeTaskItem';
 
@@ -22,7 +29,10 @@ describe('completing a task', () => {
   });
 
   it('counts the displayed balance up to the new amount', async () => {
-    const { user } = await renderChildHome(maya, { tasks: [reading, bed], transactions: [buildOpeningBalance(maya, 37)] });
+    const { user } = await renderChildHome(maya, {
+      tasks: [reading, bed],
+      transactions: [buildOpeningBalance(maya, 37)],
+    });
 
     await user.press(getButton(/^Reading time, /));
 

@@ -1,6 +1,12 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import approvalSparkles from '../../../../assets/animations/approval-sparkles.json';
 import tileConfetti from '../../../../assets/animations/tile-confetti.json';
 import { CoinAmount } from '../../../components/display/CoinAmount';

@@ -6,7 +6,11 @@ import { useServices } from '../../../services/ServicesContext';
 import { useTimeout } from '../../../utils/useTimeout';
 import { useChildHome } from '../ChildHomeProvider';
 import { BurstAnimation } from './BurstAnimation';
-import { buildCelebrationMessage, formatCelebrationMessage, type CelebrationViewProps } from './celebrationMessage';
+import {
+  buildCelebrationMessage,
+  formatCelebrationMessage,
+  type CelebrationViewProps,
+} from './celebrationMessage';
 import { FullScreenCelebration } from './FullScreenCelebration';
 import { QuietCelebration } from './QuietCelebration';
 import { useCelebration } from './useCelebration';

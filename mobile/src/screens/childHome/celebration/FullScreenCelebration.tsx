@@ -15,7 +15,11 @@ import { useServices } from '../../../services/ServicesContext';
 import { createStyles } from '../../../theme/createStyles';
 import { THEME_COLORS } from '../../../theme/palette';
 import { CelebrationLineRow } from './CelebrationLineRow';
-import { formatCelebrationMessage, type CelebrationMessage, type CelebrationViewProps } from './celebrationMessage';
+import {
+  formatCelebrationMessage,
+  type CelebrationMessage,
+  type CelebrationViewProps,
+} from './celebrationMessage';
 
 const SCREEN_ENTRY = FadeIn.duration(200);
 const PICTURE_ENTRY = ZoomIn.springify(600).dampingRatio(0.55);
