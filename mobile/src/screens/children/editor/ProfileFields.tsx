@@ -7,6 +7,7 @@ import { getAge } from '../../../domain/age';
 import { useToday } from '../../../queries/time';
 import { createStyles } from '../../../theme/createStyles';
 import { createBirthYearSchema, type ChildForm } from './childForm';
+import { PinPictureGuide } from './PinPictureGuide';
 
 interface ProfileFieldsProps {
   form: ChildForm;
@@ -66,6 +67,7 @@ export function ProfileFields({ form: { control, setFocus }, isNewChild }: Profi
           />
         </View>
       </View>
+      {birthYear !== undefined && <PinPictureGuide control={control} birthYear={birthYear} />}
     </Card>
   );
 }
