@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { ROOT_DIRECTORY } from './paths';
 
-/** Without these, Expo CLI contacts Expo's servers and downloads a debugger. */
+/** Expo CLI needs these to start without internet access. */
 const EXPO_OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 export function spawnExpo(

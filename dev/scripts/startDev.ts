@@ -2,16 +2,15 @@ import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
-import { CHILD_PIN, PARENT_PIN } from '@tallyberry/mobile/src/testing/builders';
 import { readFreePort } from '../backend/ports';
 import { createDatabaseIfMissing } from '../backend/postgres';
 import { buildServer, formatLoopbackUrl, startServerProcess } from '../backend/serverProcess';
 import { BUILD_DIRECTORY } from '../paths';
 import { isRunning, spawnExpo, stopProcess, waitForExit } from '../processes';
 import { buildDemoFamily } from '../seeds/demo/demoFamily';
-import { COPARENT_EMAIL, OWNER_EMAIL, SEED_PASSWORD } from '../seeds/logins';
 import { ProblemError } from '../seeds/seedClient';
 import { seedFamily } from '../seeds/seedFamily';
+import { printSummary } from './printSummary';
 import { runScript } from './runScript';
 
 const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost:5432/tallyberry_dev?sslmode=disable';
@@ -27,19 +26,6 @@ async function seedDemoFamilyOnce(apiUrl: string): Promise<void> {
       throw error;
     }
   }
-}
-
-function printSummary(previewUrl: string, apiUrl: string): void {
-  console.log(`
-  Preview     ${previewUrl}
-  Phone       Scan the QR code below with Expo Go, on this computer's network
-  Server      ${apiUrl}, logging to ${path.relative('.', LOG_PATH)}
-
-  Parents     ${OWNER_EMAIL}, ${COPARENT_EMAIL}
-  Password    ${SEED_PASSWORD}
-  Parent PIN  ${PARENT_PIN}
-  Child PIN   ${CHILD_PIN}
-`);
 }
 
 /** Waits for a termination signal or for either process to exit, then stops Metro. */
@@ -61,7 +47,6 @@ async function startDev(): Promise<void> {
   const apiPort = await readFreePort('API_PORT', 8080);
   const metroPort = await readFreePort('METRO_PORT', 8081);
   const apiUrl = formatLoopbackUrl(apiPort);
-  const previewUrl = `http://localhost:${metroPort}`;
   await createDatabaseIfMissing(DATABASE_URL);
 
   console.log('Building the server…');
@@ -71,13 +56,13 @@ async function startDev(): Promise<void> {
     databaseUrl: DATABASE_URL,
     host: '',
     port: apiPort,
-    allowedOrigins: [previewUrl, formatLoopbackUrl(metroPort)],
+    allowedOrigins: [`http://localhost:${metroPort}`, formatLoopbackUrl(metroPort)],
     logPath: LOG_PATH,
   });
 
   try {
     await seedDemoFamilyOnce(apiUrl);
-    printSummary(previewUrl, apiUrl);
+    printSummary({ metroPort, apiUrl, logPath: LOG_PATH });
     const metro = spawnExpo('dev', ['start', '--port', String(metroPort)], {
       EXPO_PUBLIC_API_PORT: String(apiPort),
     });
