@@ -19,6 +19,7 @@ import (
 const bcryptCost = 12
 
 func main() {
+	configureGarbageCollector()
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
 	if err := runServer(logger); err != nil {
 		fmt.Fprintln(os.Stderr, "server:", err)

@@ -19,7 +19,9 @@ const (
 )
 
 // CreateRecoveryCode replaces the recovery code of parentUID and returns the new one.
-func (s *Service) CreateRecoveryCode(ctx context.Context, parentUID uuid.UUID, address, password string) (string, error) {
+func (s *Service) CreateRecoveryCode(
+	ctx context.Context, parentUID uuid.UUID, address, password string,
+) (string, error) {
 	parent, err := s.ConfirmPassword(ctx, parentUID, address, password)
 	if err != nil {
 		return "", err

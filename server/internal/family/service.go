@@ -29,7 +29,9 @@ func NewService(store *postgres.Store, notifier *postgres.Notifier, now func() t
 }
 
 // Create creates a family whose owner is parentUID.
-func (s *Service) Create(ctx context.Context, parentUID uuid.UUID, request api.CreateFamilyRequest) (api.Family, error) {
+func (s *Service) Create(
+	ctx context.Context, parentUID uuid.UUID, request api.CreateFamilyRequest,
+) (api.Family, error) {
 	if err := ValidateTimeZone("timeZone", request.TimeZone); err != nil {
 		return api.Family{}, err
 	}

@@ -85,7 +85,8 @@ func (c *contract) findOperation(r *http.Request) *openapi3.Operation {
 }
 
 func validateQuery(r *http.Request, operation *openapi3.Operation) error {
-	input := &openapi3filter.RequestValidationInput{Request: r, Options: &openapi3filter.Options{SkipSettingDefaults: true}}
+	options := &openapi3filter.Options{SkipSettingDefaults: true}
+	input := &openapi3filter.RequestValidationInput{Request: r, Options: options}
 	for _, parameter := range operation.Parameters {
 		if parameter.Value.In != openapi3.ParameterInQuery {
 			continue

@@ -54,7 +54,7 @@ func classifyError(err error) *problem.Error {
 	if errors.Is(err, context.DeadlineExceeded) || postgres.IsUnavailable(err) {
 		return problem.New(api.ErrorCodeUnavailable, "the database is unavailable")
 	}
-	return problem.New(api.ErrorCodeInternalError, "the server log has the cause, under this response's %s", requestIDHeader)
+	return problem.New(api.ErrorCodeInternalError, "the cause is logged under this response's %s", requestIDHeader)
 }
 
 // writeParameterError responds to a path or query parameter that the generated router could not parse.

@@ -3,7 +3,6 @@ package postgres
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -77,8 +76,8 @@ func newPush(tx pgx.Tx) *Push {
 	return push
 }
 
-// InsertTransaction stores a new transaction.
-func (p *Push) InsertTransaction(ctx context.Context, transaction api.Transaction) error {
+// PutTransaction inserts a transaction, or updates its decision fields.
+func (p *Push) PutTransaction(ctx context.Context, transaction api.Transaction) error {
 	p.Transactions[transaction.ID] = transaction
 	p.affectedChildIDs[transaction.ChildID] = true
 	p.IDsWithHistory[transaction.ChildID] = true
@@ -86,22 +85,6 @@ func (p *Push) InsertTransaction(ctx context.Context, transaction api.Transactio
 		p.IDsWithHistory[*transaction.RefID] = true
 	}
 	return p.writeTransaction(ctx, transaction)
-}
-
-// UpdateDecision stores the decision fields of transaction. Its other fields never change.
-func (p *Push) UpdateDecision(ctx context.Context, transaction api.Transaction) error {
-	p.Transactions[transaction.ID] = transaction
-	p.affectedChildIDs[transaction.ChildID] = true
-	return p.queries.SetDecision(ctx, SetDecisionParams{
-		ID:            transaction.ID,
-		FamilyID:      p.Row.ID,
-		Status:        string(transaction.Status),
-		StatusReason:  (*string)(transaction.StatusReason),
-		DecidedAt:     (*time.Time)(transaction.DecidedAt),
-		FulfilledAt:   (*time.Time)(transaction.FulfilledAt),
-		RejectionNote: transaction.RejectionNote,
-		ChangedAt:     p.allocateChangedAt(),
-	})
 }
 
 // InsertResult stores the result of a change.

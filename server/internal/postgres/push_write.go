@@ -113,7 +113,7 @@ func (p *Push) writeHouseRule(ctx context.Context, record api.HouseRule, fieldTi
 }
 
 func (p *Push) writeTransaction(ctx context.Context, record api.Transaction) error {
-	return p.queries.CreateTransaction(ctx, CreateTransactionParams{
+	return p.queries.UpsertTransaction(ctx, UpsertTransactionParams{
 		ID:            record.ID,
 		FamilyID:      p.Row.ID,
 		ChildID:       record.ChildID,

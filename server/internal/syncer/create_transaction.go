@@ -49,7 +49,7 @@ func (c createTransaction) apply(ctx context.Context, push *postgres.Push, pushe
 
 	transaction.FamilyID = push.Row.ID
 	transaction.ParentUID = c.resolveParentUID(push, pusherUID)
-	if err := push.InsertTransaction(ctx, push.Ledger.Append(transaction)); err != nil {
+	if err := push.PutTransaction(ctx, push.Ledger.Append(transaction)); err != nil {
 		return err
 	}
 	return c.archiveDeletedReferences(ctx, push)

@@ -43,5 +43,5 @@ func (d decideTransaction) apply(ctx context.Context, push *postgres.Push, _ uui
 	if err != nil || decided == stored {
 		return err
 	}
-	return push.UpdateDecision(ctx, decided)
+	return push.PutTransaction(ctx, decided)
 }

@@ -1,15 +1,14 @@
--- name: CreateTransaction :exec
+-- name: UpsertTransaction :exec
+-- UpsertTransaction changes only the decision fields of a stored transaction.
 INSERT INTO transactions (
     id, family_id, child_id, kind, ref_id, title, amount, status, status_reason, actor, parent_uid, created_at,
     local_date, decided_at, fulfilled_at, rejection_note, limit_key, limit_count, device_id, changed_at
 ) VALUES (
     $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20
-);
-
--- name: SetDecision :exec
-UPDATE transactions SET
-    status = $3, status_reason = $4, decided_at = $5, fulfilled_at = $6, rejection_note = $7, changed_at = $8
-WHERE id = $1 AND family_id = $2;
+)
+ON CONFLICT (id, family_id) DO UPDATE SET
+    status = excluded.status, status_reason = excluded.status_reason, decided_at = excluded.decided_at,
+    fulfilled_at = excluded.fulfilled_at, rejection_note = excluded.rejection_note, changed_at = excluded.changed_at;
 
 -- name: ListTransactionsByID :many
 SELECT * FROM transactions WHERE id = ANY(@ids::uuid[]);
@@ -39,7 +38,7 @@ UPDATE transactions SET
     parent_uid = NULL,
     changed_at = sqlc.arg(changed_after)::timestamptz + numbered.position * interval '1 microsecond'
 FROM (
-    SELECT id, row_number() OVER (ORDER BY changed_at) AS position
+    SELECT family_id, changed_at, row_number() OVER (ORDER BY changed_at) AS position
     FROM transactions WHERE transactions.family_id = @family_id AND transactions.parent_uid = @parent_uid::uuid
 ) AS numbered
-WHERE transactions.id = numbered.id AND transactions.family_id = @family_id;
+WHERE transactions.family_id = numbered.family_id AND transactions.changed_at = numbered.changed_at;
