@@ -32,10 +32,11 @@ export async function applyRecords(executor: Executor, records: Records, failedR
     repository: Repository<Entity>,
     received: Entity[],
   ) {
-    const isOnlyLocal = (id: string) =>
-      !queuedRecordIds.has(id) && !received.some((record) => record.id === id);
+    const localOnlyIds = failedRecordIds.filter(
+      (id) => !queuedRecordIds.has(id) && !received.some((record) => record.id === id),
+    );
     await storeReceived(repository, received);
-    await repository.remove(executor, failedRecordIds.filter(isOnlyLocal));
+    if (localOnlyIds.length > 0) await repository.remove(executor, localOnlyIds);
   }
 
   // The server-owned fields that a request may omit are always present in a response.

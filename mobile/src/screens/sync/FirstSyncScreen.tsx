@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ProgressBar } from '../../components/display/ProgressBar';
@@ -11,6 +11,7 @@ import { useSignOut } from '../../queries/account';
 import { describeError } from '../../queries/errors';
 import { useConnection, useDownloadProgress, useSyncNow } from '../../queries/sync';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useTimeout } from '../../utils/useTimeout';
 
 /** A small family loads sooner than this, so its parent sees no content appear and vanish. */
 const CONTENT_DELAY_MS = 600;
@@ -25,15 +26,6 @@ const FAILURE_TEXTS = {
     message: 'Check that this device has free space, then try again.',
   },
 };
-
-function useHasElapsed(delayMs: number): boolean {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasElapsed(true), delayMs);
-    return () => clearTimeout(timer);
-  }, [delayMs]);
-  return hasElapsed;
-}
 
 function DownloadProgress() {
   const { colors } = useTheme();
@@ -94,7 +86,9 @@ function SignOutFooter() {
 }
 
 export function FirstSyncScreen() {
-  const isContentVisible = useHasElapsed(CONTENT_DELAY_MS);
+  const [isContentVisible, setIsContentVisible] = useState(false);
+  useTimeout(() => setIsContentVisible(true), CONTENT_DELAY_MS);
+
   return (
     <Page footer={isContentVisible && <SignOutFooter />}>{isContentVisible && <FirstSyncStatus />}</Page>
   );
