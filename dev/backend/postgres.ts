@@ -10,7 +10,7 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
-async function openClient(databaseUrl: string): Promise<Client> {
+export async function openClient(databaseUrl: string): Promise<Client> {
   if (!URL.canParse(databaseUrl)) {
     throw new Error('A database URL must have the form postgres://user:password@host:5432/name.');
   }

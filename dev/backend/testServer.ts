@@ -1,3 +1,4 @@
+import type { ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
@@ -17,7 +18,9 @@ export interface TestServer {
   kill: () => Promise<void>;
   /** Replaces the process, running or killed, with a new one on the same port and database. */
   restart: () => Promise<void>;
-  /** Ends the process and deletes its database and log. */
+  /** Starts another process on the same database, and returns its address. */
+  startReplica: () => Promise<string>;
+  /** Ends every process and deletes its database and log. */
   dispose: () => Promise<void>;
 }
 
@@ -43,6 +46,7 @@ export async function startTestServer(allowedOrigins: string[] = []): Promise<Te
     throw error;
   });
   const kill = () => stopProcess(server, 'SIGKILL');
+  const replicas: ChildProcess[] = [];
 
   return {
     apiUrl: formatLoopbackUrl(options.port),
@@ -53,8 +57,13 @@ export async function startTestServer(allowedOrigins: string[] = []): Promise<Te
       await kill();
       server = await startServerProcess(options);
     },
+    async startReplica() {
+      const port = await findFreePort();
+      replicas.push(await startServerProcess({ ...options, port }));
+      return formatLoopbackUrl(port);
+    },
     async dispose() {
-      await kill();
+      await Promise.all([server, ...replicas].map((child) => stopProcess(child, 'SIGKILL')));
       await deleteData();
     },
   };
