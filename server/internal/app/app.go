@@ -78,7 +78,7 @@ func newServices(
 	if err != nil {
 		return httpapi.Services{}, err
 	}
-	syncService, err := syncer.NewService(store, notifier, ctx.Done())
+	syncService, err := syncer.NewService(store, notifier, options.Logger, ctx.Done())
 	if err != nil {
 		return httpapi.Services{}, err
 	}

@@ -33,8 +33,7 @@ func newContract(authService *auth.Service) (*contract, error) {
 		return nil, err
 	}
 	// Only the envelope of a push is validated here, so that a malformed change gets a result of its own.
-	changes := document.Components.Schemas["PushRequest"].Value.Properties["changes"].Value
-	changes.Items = openapi3.NewSchema().WithNullable().NewRef()
+	document.Components.Schemas["PushRequest"].Value.Properties["changes"].Value.Items = nil
 	return &contract{document: document, auth: authService}, nil
 }
 

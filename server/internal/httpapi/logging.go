@@ -15,7 +15,7 @@ const requestIDHeader = "X-Request-Id"
 type logAttributesKey struct{}
 
 // logRequests writes one entry per request. It logs the route pattern instead of the URL, and no header or body, so
-// that an entry holds no text from a client.
+// that an entry holds no secret or name.
 func logRequests(logger *slog.Logger) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {

@@ -10,11 +10,7 @@ import (
 
 // normalizeValue applies the rules of the contract that JSON Schema cannot express: it trims `x-trim` strings,
 // refuses NUL, which PostgreSQL cannot store, and drops null, unknown and `x-server-owned` properties.
-// A value whose definition has no type is left as it is.
 func normalizeValue(definition *openapi3.Schema, value any, path []string) (any, error) {
-	if definition.Type == nil {
-		return value, nil
-	}
 	switch value := value.(type) {
 	case map[string]any:
 		return normalizeObject(definition, value, path)

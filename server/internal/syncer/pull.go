@@ -39,6 +39,10 @@ func (s *Service) Pull(ctx context.Context, request PullRequest) (api.PullRespon
 		if request.Since == nil || lastChangedAt.After(*request.Since) {
 			return s.readPage(ctx, request)
 		}
+		if request.Timeout == 0 {
+			return newEmptyPage(lastChangedAt), nil
+		}
+		s.logger.DebugContext(ctx, "long poll waiting", "parent_uid", request.ParentUID)
 		select {
 		case <-signals:
 		case <-timeout:

@@ -2,6 +2,8 @@
 package syncer
 
 import (
+	"log/slog"
+
 	"tallyberry/server/api"
 	"tallyberry/server/internal/postgres"
 )
@@ -11,16 +13,19 @@ type Service struct {
 	store    *postgres.Store
 	notifier *postgres.Notifier
 	decoder  *decoder
+	logger   *slog.Logger
 	shutdown <-chan struct{}
 }
 
 // NewService returns a Service. Closing shutdown makes current and future long polls return at once.
-func NewService(store *postgres.Store, notifier *postgres.Notifier, shutdown <-chan struct{}) (*Service, error) {
+func NewService(
+	store *postgres.Store, notifier *postgres.Notifier, logger *slog.Logger, shutdown <-chan struct{},
+) (*Service, error) {
 	decoder, err := newDecoder()
 	if err != nil {
 		return nil, err
 	}
-	return &Service{store: store, notifier: notifier, decoder: decoder, shutdown: shutdown}, nil
+	return &Service{store: store, notifier: notifier, decoder: decoder, logger: logger, shutdown: shutdown}, nil
 }
 
 // newEmptyRecords returns records whose lists encode as [] rather than null.
