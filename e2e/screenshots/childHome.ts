@@ -91,6 +91,7 @@ test('standard display', async ({ openApp }) => {
   await page.getByRole('button', { name: 'My history' }).click();
   await captureScreen(page, 'child-history');
   await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: 'House rules' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'child-tasks-scrolled');
   await page.getByRole('button', { name: 'House rules' }).click();
   await captureScreen(page, 'child-house-rules');
@@ -117,6 +118,7 @@ test('every status', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Store' }).click();
   await captureScreen(page, 'child-reward-statuses', { minHeight: 1400 });
   await getTile(page, 'Ice cream').click();
+  await expect(page.getByRole('button', { name: 'Not now' })).toBeInViewport();
   await captureScreen(page, 'child-redeem');
   await page.getByRole('button', { name: 'Not now' }).click();
   await page.getByRole('button', { name: /^Saving for Camping/ }).click();

@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useChild } from '../queries/children';
-import { CelebrationHost } from '../screens/childHome/celebration/CelebrationHost';
 import { ChildHistoryScreen } from '../screens/childHome/ChildHistoryScreen';
 import { ChildHomeProvider, type ExitAction } from '../screens/childHome/ChildHomeProvider';
 import { ChildHouseRulesScreen } from '../screens/childHome/ChildHouseRulesScreen';
+import { OverlayHost } from '../screens/childHome/OverlayHost';
 import { ChildTabs } from './ChildTabs';
 import type { ChildStackParamList } from './types';
 
@@ -21,13 +21,13 @@ export function ChildHomeNavigator({ childId, exitAction }: ChildHomeNavigatorPr
 
   return (
     <ChildHomeProvider key={childId} child={child} exitAction={exitAction}>
-      <CelebrationHost>
+      <OverlayHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="ChildTabs" component={ChildTabs} />
           <Stack.Screen name="ChildHistory" component={ChildHistoryScreen} />
           <Stack.Screen name="ChildHouseRules" component={ChildHouseRulesScreen} />
         </Stack.Navigator>
-      </CelebrationHost>
+      </OverlayHost>
     </ChildHomeProvider>
   );
 }

@@ -7,7 +7,7 @@ import type { Child, DisplayMode } from '../../domain/entities';
 import { useFamily } from '../../queries/family';
 import { useToday } from '../../queries/time';
 import { createRequiredContext } from '../../utils/createRequiredContext';
-import { createCelebrationStore, type CelebrationStore } from './celebration/celebrationStore';
+import { createOverlayStore, type OverlayStore } from './overlayStore';
 
 export interface ExitAction {
   label: 'Switch' | 'Parents';
@@ -19,7 +19,7 @@ interface ChildHome {
   child: Child;
   displayMode: DisplayMode;
   currency: Currency;
-  celebrationStore: CelebrationStore;
+  overlayStore: OverlayStore;
 }
 
 const [ChildHomeContext, useChildHome] = createRequiredContext<ChildHome>('ChildHomeContext');
@@ -38,10 +38,10 @@ export function ChildHomeProvider({ child, exitAction, children }: ChildHomeProv
   const currency = useFamily();
   const displayMode = getDisplayMode(child, useToday());
   const { hideSnackbar } = useSnackbar();
-  const [celebrationStore] = useState(createCelebrationStore);
+  const [overlayStore] = useState(createOverlayStore);
   const childHome = useMemo(
-    () => ({ child, displayMode, currency, celebrationStore }),
-    [child, displayMode, currency, celebrationStore],
+    () => ({ child, displayMode, currency, overlayStore }),
+    [child, displayMode, currency, overlayStore],
   );
 
   // An Undo action belongs to one user, so no snackbar remains when a profile opens or closes.

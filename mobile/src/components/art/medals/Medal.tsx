@@ -8,7 +8,7 @@ import { EMBLEM_COLORS } from './emblems';
 import { MEDAL_DESIGNS } from './medalDesigns';
 
 const RIBBONS_PATH = 'M-22 24-34 54-22 52-15 62-2 32ZM22 24 34 54 22 52 15 62 2 32Z';
-const SPARKLE_PATH = 'M33-42q0 9 9 9-9 0-9 9 0-9-9-9 9 0 9-9Z';
+const SPARKLE_PATH = 'M49-49q0 8 8 8-8 0-8 8 0-8-8-8 8 0 8-8ZM-50 30q0 6 6 6-6 0-6 6 0-6-6-6 6 0 6-6Z';
 
 function getLockedColors({ colors }: Theme) {
   const { disabled, inputBorder, border, surfaceVariant } = colors;
@@ -65,7 +65,7 @@ export const Medal = memo(function Medal({ badgeId, size, isLocked = false }: Me
             strokeWidth={3}
           />
           <Emblem colors={colors.emblem} />
-          {!isLocked && <Path d={SPARKLE_PATH} fill={EMBLEM_COLORS.white} stroke={colors.edge} />}
+          {!isLocked && <Path d={SPARKLE_PATH} fill={EMBLEM_COLORS.gold} />}
         </G>
       </Svg>
     </View>

@@ -8,6 +8,7 @@ import type { Badge } from '../../../domain/badges';
 import { formatNumber } from '../../../domain/currency';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { useIsTablet } from '../../../theme/useIsTablet';
 import { useChildHome } from '../ChildHomeProvider';
 import { BADGE_NAMES, describeBadge } from './badgeText';
 
@@ -16,6 +17,7 @@ export const BadgeTile = memo(function BadgeTile({ badge }: { badge: Badge }) {
   const { coin, colors } = useTheme();
   const { currency, displayMode } = useChildHome();
   const { id, progress, target, isEarned } = badge;
+  const isTablet = useIsTablet();
   const isTeen = displayMode === 'teen';
   const name = BADGE_NAMES[id];
   const description = describeBadge(badge, currency);
@@ -28,7 +30,7 @@ export const BadgeTile = memo(function BadgeTile({ badge }: { badge: Badge }) {
       aria-label={`${name}, ${description}, ${isEarned ? 'earned' : progressText}`}
       style={[styles.tile, isEarned && styles.earnedTile]}
     >
-      <Medal badgeId={id} size={isTeen ? 60 : 88} isLocked={!isEarned} />
+      <Medal badgeId={id} size={(isTeen ? 60 : 88) + (isTablet ? 24 : 0)} isLocked={!isEarned} />
       <Text variant={isTeen ? 'label' : 'cardTitle'} align="center" style={styles.name}>
         {name}
       </Text>
@@ -67,6 +69,6 @@ const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
   },
   earnedTile: { backgroundColor: colors.surface, boxShadow: shadows.card },
   name: { marginTop: spacing.xs, fontSize: 16 },
-  description: { flexGrow: 1, marginBottom: spacing.sm },
-  progress: { alignSelf: 'stretch', gap: 2, paddingHorizontal: spacing.xs },
+  description: { flexGrow: 1, fontSize: 12, marginBottom: spacing.sm },
+  progress: { alignSelf: 'stretch', gap: 2, paddingHorizontal: 6 },
 }));

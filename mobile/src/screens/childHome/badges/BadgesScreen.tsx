@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useAchievements } from '../../../queries/children';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { useIsTablet } from '../../../theme/useIsTablet';
 import { useChildHome } from '../ChildHomeProvider';
 import { HeaderSummary } from '../header/HeaderSummary';
 import { TabHeader } from '../header/TabHeader';
@@ -9,12 +10,13 @@ import { useHasSidebar } from '../layout/useGridLayout';
 import { BadgeTile } from './BadgeTile';
 import { WeekCard } from './WeekCard';
 
-const MIN_BADGE_WIDTH = 108;
+const MIN_BADGE_WIDTHS = { phone: 104, tablet: 136 };
 
 export function BadgesScreen() {
   const { coin } = useTheme();
   const { child } = useChildHome();
   const hasSidebar = useHasSidebar();
+  const isTablet = useIsTablet();
   const query = useAchievements(child.id);
   const badges = query.data?.badges;
   const summary = badges && {
@@ -29,8 +31,8 @@ export function BadgesScreen() {
       collapsedSummary={summary && <HeaderSummary {...summary} />}
       introduction={!hasSidebar && <WeekCard />}
       query={query}
-      sections={[{ key: 'badges', items: badges ?? [] }]}
-      minTileWidth={MIN_BADGE_WIDTH}
+      sections={[{ items: badges ?? [] }]}
+      minTileWidth={isTablet ? MIN_BADGE_WIDTHS.tablet : MIN_BADGE_WIDTHS.phone}
       getKey={({ id }) => id}
       renderTile={(badge) => <BadgeTile badge={badge} />}
     />

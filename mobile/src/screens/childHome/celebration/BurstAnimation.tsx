@@ -14,7 +14,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { createStyles } from '../../../theme/createStyles';
 import { useTimeout } from '../../../utils/useTimeout';
 import { useChildHome } from '../ChildHomeProvider';
-import type { Burst } from './celebrationStore';
+import type { Burst } from '../overlayStore';
 
 const DURATION_MS = 1500;
 const CONFETTI_SIZE = 380;
@@ -23,14 +23,14 @@ const SPARKLES_SIZE = 240;
 export function BurstAnimation({ burst }: { burst: Burst }) {
   const styles = useStyles();
   const { AnimationPlayer } = useServices();
-  const { celebrationStore } = useChildHome();
+  const { overlayStore } = useChildHome();
   const isMotionReduced = useReducedMotion();
   const { transaction, x, y } = burst;
   const isPending = transaction.status === 'pending';
   const size = isPending ? SPARKLES_SIZE : CONFETTI_SIZE;
   const frameStyle = { left: x - size / 2, top: y - size / 2, width: size, height: size };
 
-  useTimeout(() => celebrationStore.getState().removeBurst(burst), DURATION_MS);
+  useTimeout(() => overlayStore.getState().removeBurst(burst), DURATION_MS);
 
   if (isMotionReduced) return null;
 

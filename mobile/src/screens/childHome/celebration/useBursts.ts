@@ -6,13 +6,13 @@ import { useChildHome } from '../ChildHomeProvider';
 
 /** `playBurst` plays a burst from the centre of the view that has `anchorRef`. The teen display has none. */
 export function useBurstAnchor() {
-  const { celebrationStore, displayMode } = useChildHome();
+  const { overlayStore, displayMode } = useChildHome();
   const anchorRef = useRef<View>(null);
 
   function playBurst(transaction: Transaction) {
     if (displayMode === 'teen') return;
     anchorRef.current?.measure((_x, _y, width, height, pageX, pageY) =>
-      celebrationStore.getState().addBurst({ transaction, x: pageX + width / 2, y: pageY + height / 2 }),
+      overlayStore.getState().addBurst({ transaction, x: pageX + width / 2, y: pageY + height / 2 }),
     );
   }
 
@@ -21,5 +21,5 @@ export function useBurstAnchor() {
 
 /** Undefined while no burst is playing. */
 export function useLatestBurstId(): string | undefined {
-  return useStore(useChildHome().celebrationStore, ({ bursts }) => bursts.at(-1)?.transaction.id);
+  return useStore(useChildHome().overlayStore, ({ bursts }) => bursts.at(-1)?.transaction.id);
 }

@@ -33,11 +33,11 @@ function useReachedGoal(earnings: Transaction[]): Reward | undefined {
  * achievements form one celebration, and an undo cancels the one that it had caused.
  */
 export function useCelebration() {
-  const { child, celebrationStore } = useChildHome();
+  const { child, overlayStore } = useChildHome();
   const { clock } = useServices();
   const today = useToday();
   const recordCelebration = useRecordCelebration();
-  const lastCompletion = useStore(celebrationStore, (state) => state.lastCompletion);
+  const lastCompletion = useStore(overlayStore, (state) => state.lastCompletion);
   const [openedAt] = useState(() => formatTimestamp(clock.now()));
   // Dates, and the ids of badges, transactions and rewards. They hide the celebration before its write ends.
   const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
@@ -61,7 +61,7 @@ export function useCelebration() {
 
   function dismissCelebration() {
     setDismissedKeys([...dismissedKeys, ...keys]);
-    celebrationStore.getState().setLastCompletion(null);
+    overlayStore.getState().setLastCompletion(null);
     recordCelebration.mutate({
       childId: child.id,
       badgeIds: celebration.badges.map(({ id }) => id),

@@ -11,6 +11,8 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { useChildHome } from '../ChildHomeProvider';
 import { ChildIconTile } from '../tiles/ChildIconTile';
 
+const MAX_FONT_SCALE = 1.5;
+
 interface SavingsGoalCardProps {
   goal: Reward;
   savedAmount: number;
@@ -24,13 +26,15 @@ export function SavingsGoalCard({ goal, savedAmount, onChange, onRedeem }: Savin
   const { currency, displayMode } = useChildHome();
   const isTeen = displayMode === 'teen';
   const isReached = savedAmount >= goal.cost;
-  const title = `${isReached ? 'Saved up' : 'Saving'} for ${goal.title}`;
+  const titleVariant = isTeen ? 'label' : 'cardTitle';
+  const titlePrefix = isReached ? 'Saved up for' : 'Saving for';
   const savedText = formatNumber(Math.min(savedAmount, goal.cost));
+  const progressText = `${savedText} / ${formatNumber(goal.cost)}`;
 
   return (
     <Card style={[styles.card, isTeen && styles.teenCard]}>
       <Touchable
-        aria-label={`${title}, ${savedText} of ${formatCredits(goal.cost, currency)}`}
+        aria-label={`${titlePrefix} ${goal.title}, ${savedText} of ${formatCredits(goal.cost, currency)}`}
         accessibilityHint="Changes your goal"
         feedback="fade"
         onPress={() => onChange()}
@@ -38,23 +42,29 @@ export function SavingsGoalCard({ goal, savedAmount, onChange, onRedeem }: Savin
       >
         <ChildIconTile icon={goal.icon} size={isTeen ? 40 : 52} />
         <View style={styles.details}>
-          <View style={styles.titleRow}>
-            <Text variant={isTeen ? 'label' : 'cardTitle'} maxFontSizeMultiplier={1.5} style={styles.title}>
-              {title}
-            </Text>
+          <Text variant={titleVariant} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text
+              variant={titleVariant}
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >{`${titlePrefix} `}</Text>
+            {goal.title}
+          </Text>
+          <View style={styles.progressRow}>
+            <View style={styles.bar}>
+              <ProgressBar
+                progress={savedAmount / goal.cost}
+                height={isTeen ? 4 : 12}
+                color={isTeen ? colors.primary : coin.fill}
+                accessibilityLabel="Savings goal"
+              />
+            </View>
             {!isReached && (
-              <Text
-                variant="smallLabel"
-                maxFontSizeMultiplier={1.5}
-              >{`${savedText} / ${formatNumber(goal.cost)}`}</Text>
+              <Text variant="smallLabel" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                {progressText}
+              </Text>
             )}
           </View>
-          <ProgressBar
-            progress={savedAmount / goal.cost}
-            height={isTeen ? 4 : 12}
-            color={isTeen ? colors.primary : coin.fill}
-            accessibilityLabel="Savings goal"
-          />
         </View>
       </Touchable>
       {isReached && (
@@ -73,13 +83,7 @@ const useStyles = createStyles(({ radius, spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md, borderRadius: radius.childTile },
   teenCard: { borderRadius: radius.control },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 44 },
-  details: { flex: 1, gap: 6 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  title: { flexShrink: 1 },
+  details: { flex: 1, gap: spacing.xs },
+  progressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bar: { flex: 1 },
 }));

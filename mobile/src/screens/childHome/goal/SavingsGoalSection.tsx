@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { Button } from '../../../components/controls/Button';
-import { RedeemSheet } from '../store/RedeemSheet';
+import { useChildHome } from '../ChildHomeProvider';
 import { SavingsGoalCard } from './SavingsGoalCard';
-import { SavingsGoalSheet } from './SavingsGoalSheet';
 import { useSavingsGoal } from './useSavingsGoal';
 
 interface SavingsGoalSectionProps {
@@ -11,35 +9,27 @@ interface SavingsGoalSectionProps {
 }
 
 export function SavingsGoalSection({ hasPrompt = false }: SavingsGoalSectionProps) {
+  const { setSheet } = useChildHome().overlayStore.getState();
   const state = useSavingsGoal();
-  const [openSheet, setOpenSheet] = useState<'picker' | 'redeem' | null>(null);
   if (!state) return null;
 
   const { goal, candidates, savedAmount } = state;
-  const openPicker = () => setOpenSheet('picker');
-  const closeSheet = () => setOpenSheet(null);
+  const openPicker = () => setSheet({ type: 'savingsGoal' });
 
+  if (goal) {
+    const openRedeemSheet = () => setSheet({ type: 'redeem', reward: goal });
+    return (
+      <SavingsGoalCard
+        goal={goal}
+        savedAmount={savedAmount}
+        onChange={openPicker}
+        onRedeem={openRedeemSheet}
+      />
+    );
+  }
+
+  if (!hasPrompt || candidates.length === 0) return null;
   return (
-    <>
-      {goal && (
-        <SavingsGoalCard
-          goal={goal}
-          savedAmount={savedAmount}
-          onChange={openPicker}
-          onRedeem={() => setOpenSheet('redeem')}
-        />
-      )}
-      {!goal && hasPrompt && candidates.length > 0 && (
-        <Button
-          label="Save up for something"
-          icon="flag"
-          variant="tinted"
-          size="medium"
-          onPress={openPicker}
-        />
-      )}
-      {openSheet === 'picker' && <SavingsGoalSheet {...state} onClose={closeSheet} />}
-      {openSheet === 'redeem' && goal && <RedeemSheet reward={goal} onClose={closeSheet} />}
-    </>
+    <Button label="Save up for something" icon="flag" variant="tinted" size="medium" onPress={openPicker} />
   );
 }

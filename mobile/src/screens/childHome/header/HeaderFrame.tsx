@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SceneBackground } from '../../../components/art/SceneBackground';
 import { Text } from '../../../components/display/Text';
 import { createStyles } from '../../../theme/createStyles';
+import { useIsTablet } from '../../../theme/useIsTablet';
 import { useChildHome } from '../ChildHomeProvider';
 import { ExitButton } from './ExitButton';
 import { TeenBackground } from './TeenBackground';
@@ -21,6 +22,7 @@ interface HeaderFrameProps {
 export function HeaderFrame({ leading, title, mascot, children }: HeaderFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
   const isTeen = useChildHome().displayMode === 'teen';
 
   return (
@@ -42,7 +44,7 @@ export function HeaderFrame({ leading, title, mascot, children }: HeaderFramePro
           </Text>
           <ExitButton />
         </View>
-        <View style={styles.body}>
+        <View style={[styles.body, isTablet && !isTeen && styles.tabletBody]}>
           <View style={styles.content}>{children}</View>
           {!isTeen && <View style={styles.mascot}>{mascot}</View>}
         </View>
@@ -74,9 +76,9 @@ const useStyles = createStyles(({ gradient, radius, spacing }) => ({
   },
   title: { flex: 1 },
   body: { flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.md },
+  tabletBody: { minHeight: 200, paddingTop: spacing.sm },
   content: {
     flex: 1,
-    justifyContent: 'center',
     gap: spacing.sm,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xl,

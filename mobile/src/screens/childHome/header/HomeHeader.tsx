@@ -4,24 +4,20 @@ import { ChildAvatar } from '../../../components/display/ChildAvatar';
 import type { IconName } from '../../../components/display/Icon';
 import { Text } from '../../../components/display/Text';
 import { formatNumber } from '../../../domain/currency';
-import { isDayFinished } from '../../../domain/taskItems';
 import { formatCount } from '../../../domain/text';
 import { useAchievements, useBalance } from '../../../queries/children';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useChildHome } from '../ChildHomeProvider';
-import { useIsNarrowPhone } from '../layout/useGridLayout';
-import { useTodayTasks } from '../tasks/useTodayTasks';
-import { AnimatedMascot } from './AnimatedMascot';
 import { BalanceButton } from './BalanceButton';
 import { HeaderFrame } from './HeaderFrame';
+import { HomeMascot } from './HomeMascot';
 
 export function HomeHeader() {
   const styles = useStyles();
   const { child, displayMode } = useChildHome();
   const { data: balance } = useBalance(child.id);
   const { data: achievements } = useAchievements(child.id);
-  const isNarrow = useIsNarrowPhone();
   const isTeen = displayMode === 'teen';
   const streakText = formatCount(achievements?.streakDayCount ?? 0, 'day');
   const earnedText = `${formatNumber(balance?.lifetimeEarned ?? 0)} earned`;
@@ -34,7 +30,7 @@ export function HomeHeader() {
           <ChildAvatar child={child} size={isTeen ? 32 : 44} />
         </View>
       }
-      mascot={<HomeMascot size={isNarrow ? 84 : 116} />}
+      mascot={<HomeMascot />}
     >
       <View style={styles.figures}>
         {balance && (
@@ -51,12 +47,6 @@ export function HomeHeader() {
       </View>
     </HeaderFrame>
   );
-}
-
-function HomeMascot({ size }: { size: number }) {
-  const { query, progress } = useTodayTasks();
-  if (query.data?.length === 0) return <AnimatedMascot pose="sleep" size={size} />;
-  return <AnimatedMascot pose={isDayFinished(progress) ? 'cheer' : 'wave'} size={size} />;
 }
 
 interface StatisticPillProps {

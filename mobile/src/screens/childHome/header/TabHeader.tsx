@@ -8,11 +8,10 @@ import { HeaderSummary, type HeaderSummaryProps } from './HeaderSummary';
 
 interface TabHeaderProps {
   title: string;
-  /** Undefined while it loads. */
-  summary: HeaderSummaryProps | undefined;
+  summary?: HeaderSummaryProps;
 }
 
-/** The header of the Store and Badges tabs. Beside the sidebar, which has the scene, it is a plain title. */
+/** A short header. Beside the sidebar, which has the scene, it is a plain title. */
 export function TabHeader({ title, summary }: TabHeaderProps) {
   const styles = useStyles();
   const hasSidebar = useHasSidebar();
@@ -43,5 +42,5 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.xl,
   },
-  summary: { minHeight: 34 },
+  summary: { justifyContent: 'center', minHeight: 64 },
 }));

@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { SectionList, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryContent, type QueryState } from '../../../components/feedback/QueryContent';
 import { SnackbarOutlet } from '../../../components/snackbar/SnackbarOutlet';
 import { createStyles } from '../../../theme/createStyles';
 import { ConnectionBanner } from '../../sync/ConnectionBanner';
 import { CollapsedHeader } from '../header/CollapsedHeader';
+import { GridRow, type GridRowProps } from './GridRow';
+import { buildGridRows, type GridSection } from './gridRows';
 import { GridSkeleton } from './GridSkeleton';
 import { useGridLayout, useHasSidebar } from './useGridLayout';
 
@@ -13,13 +15,7 @@ const HEADER_COLLAPSE_OFFSET = 24;
 /** Lets the last row scroll clear of the snackbar. */
 const SNACKBAR_CLEARANCE = 88;
 
-export interface GridSection<Item> {
-  key: string;
-  heading?: ReactNode;
-  items: Item[];
-}
-
-interface GridPageProps<Item> {
+interface GridPageProps<Item> extends Pick<GridRowProps<Item>, 'getKey' | 'renderTile'> {
   header: ReactNode;
   /** The header's main figure, which stays on screen once the header has scrolled away. */
   collapsedSummary: ReactNode;
@@ -30,15 +26,6 @@ interface GridPageProps<Item> {
   query: QueryState<unknown>;
   sections: GridSection<Item>[];
   minTileWidth: number;
-  getKey: (item: Item) => string;
-  renderTile: (item: Item) => ReactNode;
-}
-
-/** Pads the last row with `undefined`, so that every row has `columnCount` cells. */
-function splitIntoRows<Item>(items: Item[], columnCount: number): (Item | undefined)[][] {
-  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
-    Array.from({ length: columnCount }, (_, columnIndex) => items[rowIndex * columnCount + columnIndex]),
-  );
 }
 
 /** The frame of a child's tab: a header that scrolls away above a virtualised grid. */
@@ -60,7 +47,7 @@ export function GridPage<Item>({
   const { columnCount, gap, padding } = useGridLayout(minTileWidth);
   const [isScrolled, setIsScrolled] = useState(false);
   const isHeaderCollapsed = isScrolled && !hasSidebar;
-  const isEmpty = sections.every(({ items }) => items.length === 0);
+  const rows = buildGridRows(sections, columnCount);
   const rowSpacing = { gap, paddingHorizontal: padding, paddingBottom: gap };
 
   const listHeader = (
@@ -70,39 +57,24 @@ export function GridPage<Item>({
         <ConnectionBanner audience="child" />
         {introduction}
         <QueryContent query={query} skeleton={<GridSkeleton columnCount={columnCount} />}>
-          {() => isEmpty && emptyState}
+          {() => rows.length === 0 && emptyState}
         </QueryContent>
       </View>
     </>
   );
 
-  const renderRow = (cells: (Item | undefined)[]) => (
-    <View style={[styles.row, rowSpacing]}>
-      {cells.map((item, index) => (
-        <View key={item ? getKey(item) : index} style={styles.cell}>
-          {item && renderTile(item)}
-        </View>
-      ))}
-    </View>
-  );
-
   return (
     <View style={styles.page}>
       {hasSidebar && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
-      <SectionList
-        sections={sections.map((section) => ({
-          ...section,
-          data: splitIntoRows(section.items, columnCount),
-        }))}
-        stickySectionHeadersEnabled={false}
-        initialNumToRender={20}
+      <FlatList
+        data={rows}
+        initialNumToRender={12}
         windowSize={7}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > HEADER_COLLAPSE_OFFSET)}
         ListHeaderComponent={listHeader}
-        renderSectionHeader={({ section }) =>
-          section.heading ? <View style={rowSpacing}>{section.heading}</View> : null
-        }
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={({ item: cells }) => (
+          <GridRow cells={cells} style={rowSpacing} getKey={getKey} renderTile={renderTile} />
+        )}
         ListFooterComponent={<View style={[rowSpacing, styles.footer]}>{footer}</View>}
       />
       {isHeaderCollapsed && <CollapsedHeader>{collapsedSummary}</CollapsedHeader>}
@@ -117,8 +89,6 @@ const useStyles = createStyles(({ colors, gradient, spacing }) => ({
   page: { flex: 1, backgroundColor: colors.background },
   statusBarBackground: { backgroundColor: gradient[0] },
   introduction: { gap: spacing.md, paddingVertical: spacing.md },
-  row: { flexDirection: 'row' },
-  cell: { flex: 1 },
   footer: { paddingTop: spacing.sm, paddingBottom: SNACKBAR_CLEARANCE },
   snackbar: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.sm },
 }));

@@ -1,21 +1,21 @@
-import { StyleSheet, View } from 'react-native';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
-import { useSnackbar } from '../../../components/snackbar/SnackbarContext';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ConfirmContent } from '../../../components/sheets/ConfirmContent';
+import { useSheetControls } from '../../../components/sheets/SheetContext';
+import { SheetFrame } from '../../../components/sheets/SheetFrame';
 import { formatCredits, formatNumber, type Currency } from '../../../domain/currency';
 import type { Reward, Transaction } from '../../../domain/entities';
-import { useBalance, useSetSavingsGoal } from '../../../queries/children';
+import { useBalance } from '../../../queries/children';
 import { describeError } from '../../../queries/errors';
-import { useRedeemReward } from '../../../queries/rewards';
-import { useServices } from '../../../services/ServicesContext';
+import { createStyles } from '../../../theme/createStyles';
 import { useChildHome } from '../ChildHomeProvider';
 import { ChildIconTile } from '../tiles/ChildIconTile';
 import { ReadAloudButton } from '../tiles/ReadAloudButton';
-import { useUndoUsage } from '../tiles/useUndoUsage';
+import { useRedemption } from './useRedemption';
 
-interface RedeemSheetProps {
+interface RedeemQuestionProps {
   reward: Reward;
   onRedeemed?: (transaction: Transaction) => void;
-  onClose: () => void;
 }
 
 function describeCost({ cost, needsApproval }: Reward, spendable: number, currency: Currency): string {
@@ -24,56 +24,44 @@ function describeCost({ cost, needsApproval }: Reward, spendable: number, curren
   return needsApproval ? `${costText} A parent needs to say yes first.` : costText;
 }
 
-export function RedeemSheet({ reward, onRedeemed, onClose }: RedeemSheetProps) {
-  const { child, currency, displayMode } = useChildHome();
-  const { playHaptic } = useServices();
-  const { showSnackbar } = useSnackbar();
-  const { data: balance } = useBalance(child.id);
-  const redemption = useRedeemReward({ isErrorInline: true });
-  const setSavingsGoal = useSetSavingsGoal();
-  const undoUsage = useUndoUsage();
-  const title = `Get ${reward.title}?`;
-  const message = balance ? describeCost(reward, balance.spendable, currency) : '';
+export function RedeemSheet({ onClose, ...questionProps }: RedeemQuestionProps & { onClose: () => void }) {
+  return (
+    <SheetFrame onClose={onClose}>
+      <RedeemQuestion {...questionProps} />
+    </SheetFrame>
+  );
+}
 
-  function handleSuccess(transaction: Transaction) {
-    playHaptic('success');
-    if (child.goalRewardId === reward.id) setSavingsGoal.mutate({ childId: child.id, rewardId: null });
-    showSnackbar(
-      transaction.status === 'pending'
-        ? {
-            message: `You asked for ${reward.title}`,
-            action: { label: 'Undo', onPress: () => undoUsage(transaction.id) },
-          }
-        : { message: `${reward.title} is yours. Enjoy!` },
-    );
-    onRedeemed?.(transaction);
-    onClose();
-  }
+function RedeemQuestion({ reward, onRedeemed }: RedeemQuestionProps) {
+  const styles = useStyles();
+  const { child, currency, displayMode } = useChildHome();
+  const { requestClose } = useSheetControls();
+  const { redeemReward, error } = useRedemption(reward, onRedeemed);
+  // Read once, so that the text does not change while the sheet closes.
+  const [spendable] = useState(useBalance(child.id).data?.spendable ?? 0);
+  const title = `Get “${reward.title}”?`;
+  const message = describeCost(reward, spendable, currency);
 
   return (
-    <ConfirmSheet
+    <ConfirmContent
       illustration={<ChildIconTile icon={reward.icon} size={88} />}
       title={title}
       message={message}
       confirmLabel={reward.needsApproval ? 'Yes, ask a parent' : 'Yes, get it!'}
       cancelLabel="Not now"
-      isLoading={redemption.isPending}
-      error={redemption.error ? describeError(redemption.error) : undefined}
-      onConfirm={() =>
-        redemption.mutate(
-          { childId: child.id, rewardId: reward.id, actor: 'child' },
-          { onSuccess: handleSuccess },
-        )
-      }
-      onClose={onClose}
+      error={error ? describeError(error) : undefined}
+      onConfirm={redeemReward}
+      onCancel={requestClose}
     >
       {displayMode === 'preReader' && (
         <View style={styles.readAloud}>
           <ReadAloudButton title={title} text={`${title} ${message}`} />
         </View>
       )}
-    </ConfirmSheet>
+    </ConfirmContent>
   );
 }
 
-const styles = StyleSheet.create({ readAloud: { alignItems: 'center', marginTop: -16 } });
+const useStyles = createStyles(({ spacing }) => ({
+  readAloud: { alignItems: 'center', marginTop: -spacing.lg },
+}));

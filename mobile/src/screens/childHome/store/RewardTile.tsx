@@ -1,14 +1,14 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RewardItem } from '../../../domain/rewardItems';
 import { useBurstAnchor } from '../celebration/useBursts';
+import { useChildHome } from '../ChildHomeProvider';
 import { Tile } from '../tiles/Tile';
 import { describeRewardItem } from './describeRewardItem';
-import { RedeemSheet } from './RedeemSheet';
 
 export const RewardTile = memo(function RewardTile({ item }: { item: RewardItem }) {
   const { anchorRef, playBurst } = useBurstAnchor();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { setSheet } = useChildHome().overlayStore.getState();
   const { reward, pendingRedemptions } = item;
 
   return (
@@ -19,11 +19,8 @@ export const RewardTile = memo(function RewardTile({ item }: { item: RewardItem 
         amount={reward.cost}
         {...describeRewardItem(item)}
         latestUsage={pendingRedemptions.at(-1)}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setSheet({ type: 'redeem', reward, onRedeemed: playBurst })}
       />
-      {isConfirming && (
-        <RedeemSheet reward={reward} onRedeemed={playBurst} onClose={() => setIsConfirming(false)} />
-      )}
     </View>
   );
 });

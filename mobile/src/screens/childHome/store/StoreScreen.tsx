@@ -47,7 +47,7 @@ export function StoreScreen() {
         />
       }
       query={query}
-      sections={[{ key: 'rewards', items: query.data ?? [] }]}
+      sections={[{ items: query.data ?? [] }]}
       minTileWidth={MIN_TILE_WIDTHS[displayMode]}
       getKey={({ reward }) => reward.id}
       renderTile={(item) => <RewardTile item={item} />}

@@ -7,7 +7,9 @@ import { useChildHome } from '../ChildHomeProvider';
 import { SavingsGoalSection } from '../goal/SavingsGoalSection';
 import { HeaderSummary } from '../header/HeaderSummary';
 import { HomeHeader } from '../header/HomeHeader';
-import { GridPage, type GridSection } from '../layout/GridPage';
+import { TabHeader } from '../header/TabHeader';
+import { GridPage } from '../layout/GridPage';
+import type { GridSection } from '../layout/gridRows';
 import { ProfileLinks } from '../layout/ProfileLinks';
 import { MIN_TILE_WIDTHS, useHasSidebar } from '../layout/useGridLayout';
 import { DayProgressRow } from './DayProgressRow';
@@ -22,10 +24,9 @@ const TIMES_OF_DAY: TimeOfDay[] = ['morning', 'afternoon', 'evening', 'any'];
 function groupByTimeOfDay(items: TaskItem[]): GridSection<TaskItem>[] {
   const hasHeadings = items.some(({ task }) => task.timeOfDay !== 'any');
   return TIMES_OF_DAY.map((timeOfDay) => ({
-    key: timeOfDay,
     heading: hasHeadings && <TimeOfDayHeading timeOfDay={timeOfDay} />,
     items: items.filter(({ task }) => task.timeOfDay === timeOfDay),
-  })).filter((section) => section.items.length > 0);
+  }));
 }
 
 export function ChildTasksScreen() {
@@ -41,7 +42,7 @@ export function ChildTasksScreen() {
 
   return (
     <GridPage
-      header={!hasSidebar && <HomeHeader />}
+      header={hasSidebar ? <TabHeader title="Tasks" /> : <HomeHeader />}
       collapsedSummary={<BalanceSummary />}
       introduction={
         <>

@@ -18,7 +18,7 @@ function describeCompletion({ title, amount, status }: Transaction, currency: Cu
 }
 
 export function useTaskCompletion(taskId: string, onCompleted: (transaction: Transaction) => void) {
-  const { child, currency, celebrationStore } = useChildHome();
+  const { child, currency, overlayStore } = useChildHome();
   const { playHaptic } = useServices();
   const { showSnackbar } = useSnackbar();
   const completion = useCompleteTask();
@@ -29,7 +29,7 @@ export function useTaskCompletion(taskId: string, onCompleted: (transaction: Tra
 
   function handleSuccess(transaction: Transaction) {
     playHaptic(transaction.status === 'pending' ? 'impact' : 'success');
-    celebrationStore.getState().setLastCompletion(transaction);
+    overlayStore.getState().setLastCompletion(transaction);
     showSnackbar({
       message: describeCompletion(transaction, currency),
       action: { label: 'Undo', onPress: () => undoUsage(transaction.id) },

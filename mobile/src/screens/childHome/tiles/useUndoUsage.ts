@@ -7,13 +7,13 @@ import { useChildHome } from '../ChildHomeProvider';
 export function useUndoUsage() {
   const { playHaptic } = useServices();
   const { hideSnackbar } = useSnackbar();
-  const { celebrationStore } = useChildHome();
+  const { overlayStore } = useChildHome();
   const undoTransaction = useUndoTransaction();
 
   return function undoUsage(transactionId: string) {
     playHaptic('selection');
     hideSnackbar();
-    celebrationStore.getState().setLastCompletion(null);
+    overlayStore.getState().setLastCompletion(null);
     undoTransaction.mutate({ id: transactionId, actor: 'child' });
   };
 }

@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { useBalance } from '../../../queries/children';
 import { useServices } from '../../../services/ServicesContext';
 import { useTimeout } from '../../../utils/useTimeout';
 import { useChildHome } from '../ChildHomeProvider';
-import { BurstAnimation } from './BurstAnimation';
 import {
   buildCelebrationMessage,
   formatCelebrationMessage,
@@ -20,33 +20,13 @@ const PRESENTATION_DELAY_MS = 1100;
 const BASE_DURATION_MS = 2800;
 const DURATION_PER_LINE_MS = 900;
 
-/** Renders bursts and celebrations above `children`. It must fill the window, as bursts use window coordinates. */
-export function CelebrationHost({ children }: { children: ReactNode }) {
-  return (
-    <View style={styles.host}>
-      {children}
-      <Bursts />
-      <PendingCelebration />
-    </View>
-  );
-}
-
-function Bursts() {
-  const bursts = useStore(useChildHome().celebrationStore, (state) => state.bursts);
-  return (
-    <View pointerEvents="none" style={styles.bursts}>
-      {bursts.map((burst) => (
-        <BurstAnimation key={burst.transaction.id} burst={burst} />
-      ))}
-    </View>
-  );
-}
-
-function PendingCelebration() {
-  const { child, currency } = useChildHome();
+export function PendingCelebration() {
+  const { child, currency, overlayStore } = useChildHome();
+  const isSheetOpen = useStore(overlayStore, ({ sheet }) => sheet !== null);
+  const isFocused = useIsFocused();
   const balance = useBalance(child.id).data?.current;
   const { celebration, dismissCelebration } = useCelebration();
-  if (!celebration || balance === undefined) return null;
+  if (!celebration || balance === undefined || isSheetOpen || !isFocused) return null;
 
   const message = buildCelebrationMessage(celebration, { childName: child.name, balance, currency });
   return (
@@ -72,8 +52,3 @@ function TimedCelebration({ message, onDismiss }: CelebrationViewProps) {
   const CelebrationView = displayMode === 'teen' ? QuietCelebration : FullScreenCelebration;
   return <CelebrationView message={message} onDismiss={onDismiss} />;
 }
-
-const styles = StyleSheet.create({
-  host: { flex: 1 },
-  bursts: { position: 'absolute', inset: 0, overflow: 'hidden' },
-});
