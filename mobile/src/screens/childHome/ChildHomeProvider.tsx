@@ -1,6 +1,5 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import type { IconName } from '../../components/display/Icon';
-import { useSnackbar } from '../../components/snackbar/SnackbarContext';
 import { getDisplayMode } from '../../domain/age';
 import type { Currency } from '../../domain/currency';
 import type { Child, DisplayMode } from '../../domain/entities';
@@ -37,18 +36,11 @@ interface ChildHomeProviderProps {
 export function ChildHomeProvider({ child, exitAction, children }: ChildHomeProviderProps) {
   const currency = useFamily();
   const displayMode = getDisplayMode(child, useToday());
-  const { hideSnackbar } = useSnackbar();
   const [overlayStore] = useState(createOverlayStore);
   const childHome = useMemo(
     () => ({ child, displayMode, currency, overlayStore }),
     [child, displayMode, currency, overlayStore],
   );
-
-  // An Undo action belongs to one user, so no snackbar remains when a profile opens or closes.
-  useEffect(() => {
-    hideSnackbar();
-    return hideSnackbar;
-  }, [hideSnackbar]);
 
   return (
     <ChildHomeContext value={childHome}>
