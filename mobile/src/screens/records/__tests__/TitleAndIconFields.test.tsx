@@ -1,0 +1,52 @@
+import { render, screen } from '@testing-library/react-native';
+import { FormProvider, useForm } from 'react-hook-form';
+import { fillField, pressButton, pressControl } from '../../../testing/recordScreens';
+import { TitleAndIconFields } from '../TitleAndIconFields';
+
+function TestForm({ title = '' }) {
+  const form = useForm({ defaultValues: { title, icon: 'star' } });
+  return (
+    <FormProvider {...form}>
+      <TitleAndIconFields placeholder="What needs doing?" />
+    </FormProvider>
+  );
+}
+
+async function searchPicker(query: string) {
+  await pressButton(/^Change icon/);
+  await fillField('Search icons', query);
+}
+
+it('suggests an icon from the title of a new record', async () => {
+  render(<TestForm />);
+
+  await fillField('Title', 'Make the beds');
+
+  expect(screen.getByRole('button', { name: 'Change icon: Bed' })).toBeOnTheScreen();
+});
+
+it('keeps the icon of an existing record when its title changes', async () => {
+  render(<TestForm title="Be brilliant" />);
+
+  await fillField('Title', 'Make the beds');
+
+  expect(screen.getByRole('button', { name: 'Change icon: Star' })).toBeOnTheScreen();
+});
+
+it('keeps a picked icon when the title changes', async () => {
+  render(<TestForm />);
+  await searchPicker(' Hoover ');
+  await pressControl('radio', 'Vacuum');
+
+  await fillField('Title', 'Make the beds');
+
+  expect(screen.getByRole('button', { name: 'Change icon: Vacuum' })).toBeOnTheScreen();
+});
+
+it('says when no icon matches the search', async () => {
+  render(<TestForm />);
+
+  await searchPicker('zzz');
+
+  expect(screen.getByRole('heading', { name: 'No icons found' })).toBeOnTheScreen();
+});

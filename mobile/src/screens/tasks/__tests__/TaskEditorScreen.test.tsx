@@ -1,0 +1,187 @@
+import { screen } from '@testing-library/react-native';
+import { taskRepository } from '../../../database/records';
+import { findTurnChild } from '../../../domain/assignment';
+import { buildChild, buildTask, TODAY } from '../../../testing/builders';
+import { fillField, pressButton, pressControl, renderTab, saveEditor } from '../../../testing/recordScreens';
+
+const maya = buildChild({ name: 'Maya' });
+const sam = buildChild({ name: 'Sam', birthYear: 2012 });
+
+async function openNewTask({ title = 'Feed the dog', children = [maya, sam] } = {}) {
+  const { readDatabase } = await renderTab('Tasks', { children });
+  await pressButton('New task');
+  await fillField('Title', title);
+
+  async function saveTask() {
+    await saveEditor();
+    return (await readDatabase(taskRepository.list))[0];
+  }
+  return { saveTask };
+}
+
+async function openMondayTask(fields: Parameters<typeof buildTask>[0] = {}) {
+  const tasks = [buildTask({ childIds: [maya.id], weekdays: [1], ...fields })];
+  const app = await renderTab('Tasks', { children: [maya], tasks });
+  await pressButton(/^Reading time/);
+  return app;
+}
+
+describe('a new task', () => {
+  it('needs only a title, and is daily for every child', async () => {
+    const { saveTask } = await openNewTask({ title: ' Feed the dog ' });
+
+    expect(await saveTask()).toMatchObject({ title: 'Feed the dog', frequency: 'daily', childIds: [maya.id, sam.id] });
+  });
+
+  it('can be saved before the family has a child', async () => {
+    const { saveTask } = await openNewTask({ children: [] });
+
+    expect(await saveTask()).toMatchObject({ childIds: [] });
+  });
+
+  it('needs approval when it is unlimited', async () => {
+    const { saveTask } = await openNewTask();
+
+    await pressControl('radio', 'Unlimited');
+
+    expect(await saveTask()).toMatchObject({ frequency: 'unlimited', needsApproval: true });
+  });
+
+  it("keeps the parent's choice of approval when the frequency changes", async () => {
+    await openNewTask();
+    await pressControl('switch', 'Needs my approval');
+
+    await pressControl('radio', 'Weekly');
+
+    expect(screen.getByRole('switch', { name: 'Needs my approval' })).toBeChecked();
+  });
+});
+
+describe('validation', () => {
+  it.each([
+    { label: 'Title', text: '  ', expected: 'Give the task a title' },
+    { label: 'Title', text: 'a'.repeat(41), expected: 'Use 40 characters or fewer' },
+    { label: 'Worth', text: '1001', expected: 'Enter a whole number from 1 to 1,000' },
+  ])('shows "$expected" and keeps the typed text', async ({ label, text, expected }) => {
+    await openNewTask();
+    await fillField(label, text);
+
+    await pressButton('Save task');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expected);
+    expect(screen.getByLabelText(label)).toHaveProp('value', text);
+  });
+
+  it('requires a child', async () => {
+    await openMondayTask();
+    await pressControl('checkbox', 'Maya');
+
+    await pressButton('Save task');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Choose at least one child');
+  });
+
+  it('requires a weekday for a daily task', async () => {
+    await openMondayTask();
+    await pressControl('checkbox', 'Monday');
+
+    await pressButton('Save task');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Choose at least one day');
+  });
+
+  it('gives every weekday to a weekly task that has none', async () => {
+    const { readDatabase } = await openMondayTask();
+    await pressControl('checkbox', 'Monday');
+    await pressControl('radio', 'Weekly');
+
+    await saveEditor();
+
+    expect(await readDatabase(taskRepository.list)).toMatchObject([{ weekdays: [1, 2, 3, 4, 5, 6, 7] }]);
+  });
+});
+
+describe('the age range', () => {
+  it('saves one limit and leaves the other open', async () => {
+    const { saveTask } = await openNewTask();
+
+    await pressButton(/^Age range/);
+    await fillField('Youngest', ' 6 ');
+    await pressButton('Done');
+
+    expect(await saveTask()).toMatchObject({ minAge: 6, maxAge: null });
+  });
+
+  it('names an assigned child whom it excludes', async () => {
+    await openNewTask();
+
+    await pressButton(/^Age range/);
+    await fillField('Youngest', '10');
+
+    expect(screen.getByText('The age range hides this from Maya (8)')).toBeOnTheScreen();
+  });
+
+  it('refuses an oldest age below the youngest', async () => {
+    await openNewTask();
+
+    await pressButton(/^Age range/);
+    await fillField('Youngest', '10');
+    await fillField('Oldest', '9');
+    await pressButton('Done');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent("Can't be below the youngest age");
+  });
+});
+
+describe('routines', () => {
+  it('saves the chosen weekdays', async () => {
+    const { saveTask } = await openNewTask();
+
+    await pressControl('checkbox', 'Saturday');
+    await pressControl('checkbox', 'Sunday');
+
+    expect(await saveTask()).toMatchObject({ weekdays: [1, 2, 3, 4, 5] });
+  });
+
+  it.each([
+    { role: 'radio', name: 'Evening', expected: { timeOfDay: 'evening' } },
+    { role: 'radio', name: 'First come', expected: { assignmentMode: 'exclusive' } },
+    { role: 'radio', name: 'Taking turns', expected: { assignmentMode: 'rotation' } },
+    { role: 'switch', name: 'One-time', expected: { isOneTime: true } },
+    { role: 'switch', name: 'Every other week', expected: { alternateWeekStart: '2027-01-04' } },
+  ])('saves the option $name', async ({ role, name, expected }) => {
+    const { saveTask } = await openNewTask();
+
+    await pressButton(/^More options/);
+    await pressControl(role, name);
+    await pressButton('Done');
+
+    expect(await saveTask()).toMatchObject(expected);
+  });
+
+  it('shows "Next week" for a task that began an odd number of weeks ago', async () => {
+    await openMondayTask({ alternateWeekStart: '2026-12-14' });
+
+    await pressButton(/^More options/);
+
+    expect(screen.getByRole('radio', { name: 'Next week' })).toBeChecked();
+  });
+
+  it('shows whose turn it is', async () => {
+    const expectedChild = findTurnChild(buildTask({ childIds: [maya.id, sam.id] }), [maya, sam], TODAY);
+    await openNewTask();
+
+    await pressButton(/^More options/);
+    await pressControl('radio', 'Taking turns');
+
+    expect(screen.getByLabelText(`Today: ${String(expectedChild?.name)}`)).toBeOnTheScreen();
+  });
+
+  it('makes a one-time task repeat again', async () => {
+    await openMondayTask({ isOneTime: true });
+
+    await pressButton(/Make it repeat/);
+
+    expect(screen.getByRole('radio', { name: 'Daily' })).toBeChecked();
+  });
+});
