@@ -1,21 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, type AppOptions } from './renderApp';
-
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-export function pressButton(name: string | RegExp): Promise<void> {
-  return pressControl('button', name);
-}
-
-export function fillField(label: string, text: string): Promise<void> {
-  return userEvent.paste(screen.getByLabelText(label), text);
-}
+import { pressButton } from './userActions';
 
 export async function renderTab(tabName: string, options: AppOptions) {
   const app = await renderApp(options);
-  await pressControl('tab', tabName);
+  await app.user.press(screen.getByRole('tab', { name: tabName }));
   return app;
 }
 
@@ -27,4 +16,9 @@ export function waitForEditorToClose(): Promise<void> {
 export async function saveEditor(): Promise<void> {
   await pressButton(/^Save /);
   await waitForEditorToClose();
+}
+
+/** Reorders a list as a screen reader does. */
+export function moveRow(name: RegExp, actionName: 'moveUp' | 'moveDown'): void {
+  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
 }

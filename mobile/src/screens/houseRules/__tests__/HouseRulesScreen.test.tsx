@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import type { HouseRule } from '../../../domain/entities';
 import { MAX_RECORD_COUNT } from '../../../domain/limits';
 import { buildHouseRule } from '../../../testing/builders';
-import { fillField, pressButton, renderTab, saveEditor } from '../../../testing/recordScreens';
+import { renderTab, saveEditor } from '../../../testing/recordScreens';
+import { fillFields, pressButton } from '../../../testing/userActions';
 
 async function renderHouseRules(houseRules: HouseRule[] = []) {
   await renderTab('Settings', { houseRules });
@@ -22,7 +23,7 @@ it('adds a rule', async () => {
   await renderHouseRules();
 
   await pressButton('New rule');
-  await fillField('Title', 'Slamming doors');
+  await fillFields({ Title: 'Slamming doors' });
   await saveEditor();
 
   expect(await screen.findByRole('button', { name: 'Slamming doors, takes away 2 stars' })).toBeOnTheScreen();
@@ -52,7 +53,7 @@ it('refuses a rule beyond the limit and keeps the editor open', async () => {
   await renderHouseRules(Array.from({ length: MAX_RECORD_COUNT.houseRules }, () => buildHouseRule()));
 
   await pressButton('New rule');
-  await fillField('Title', 'Slamming doors');
+  await fillFields({ Title: 'Slamming doors' });
   await pressButton('Save rule');
 
   expect(await screen.findByText('You can have up to 100 house rules. Remove one first.')).toBeOnTheScreen();

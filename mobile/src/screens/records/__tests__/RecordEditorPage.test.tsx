@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { listQueuedChanges } from '../../../database/changeQueue';
 import { taskRepository } from '../../../database/records';
 import { buildChild, buildCompletion, buildTask } from '../../../testing/builders';
-import { fillField, pressButton, renderTab, saveEditor, waitForEditorToClose } from '../../../testing/recordScreens';
+import { renderTab, saveEditor, waitForEditorToClose } from '../../../testing/recordScreens';
+import { fillFields, pressButton } from '../../../testing/userActions';
 import type { AppOptions } from '../../../testing/renderApp';
 
 const maya = buildChild();
@@ -19,7 +20,7 @@ describe('saving', () => {
     const { readDatabase, setConnected } = await openEditor();
     setConnected(false);
 
-    await fillField('Title', 'Bedtime book');
+    await fillFields({ Title: 'Bedtime book' });
     await saveEditor();
 
     const actual = await readDatabase((executor) => listQueuedChanges(executor, 10));
@@ -31,7 +32,7 @@ describe('saving', () => {
     api.sendRecords({ tasks: [{ ...task, value: 9 }] });
     await screen.findByLabelText(/^Reading time, 9 stars/, { includeHiddenElements: true });
 
-    await fillField('Title', 'Bedtime book');
+    await fillFields({ Title: 'Bedtime book' });
     await saveEditor();
 
     expect(await readDatabase(taskRepository.list)).toMatchObject([{ title: 'Bedtime book', value: 9 }]);
@@ -59,7 +60,7 @@ describe('closing', () => {
 
   it('keeps the edits when the parent chooses to keep editing', async () => {
     await openEditor();
-    await fillField('Title', 'Bedtime book');
+    await fillFields({ Title: 'Bedtime book' });
 
     await pressButton('Close');
     await pressButton('Keep editing');
@@ -69,7 +70,7 @@ describe('closing', () => {
 
   it('saves nothing when the parent discards the edits', async () => {
     const { readDatabase } = await openEditor();
-    await fillField('Title', 'Bedtime book');
+    await fillFields({ Title: 'Bedtime book' });
 
     await pressButton('Close');
     await pressButton('Discard');

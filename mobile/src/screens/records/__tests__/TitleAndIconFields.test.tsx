@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { FormProvider, useForm } from 'react-hook-form';
-import { fillField, pressButton, pressControl } from '../../../testing/recordScreens';
+import { fillFields, pressButton, selectOption } from '../../../testing/userActions';
 import { TitleAndIconFields } from '../TitleAndIconFields';
 
 function TestForm({ title = '' }) {
@@ -14,13 +14,13 @@ function TestForm({ title = '' }) {
 
 async function searchPicker(query: string) {
   await pressButton(/^Change icon/);
-  await fillField('Search icons', query);
+  await fillFields({ 'Search icons': query });
 }
 
 it('suggests an icon from the title of a new record', async () => {
   render(<TestForm />);
 
-  await fillField('Title', 'Make the beds');
+  await fillFields({ Title: 'Make the beds' });
 
   expect(screen.getByRole('button', { name: 'Change icon: Bed' })).toBeOnTheScreen();
 });
@@ -28,7 +28,7 @@ it('suggests an icon from the title of a new record', async () => {
 it('keeps the icon of an existing record when its title changes', async () => {
   render(<TestForm title="Be brilliant" />);
 
-  await fillField('Title', 'Make the beds');
+  await fillFields({ Title: 'Make the beds' });
 
   expect(screen.getByRole('button', { name: 'Change icon: Star' })).toBeOnTheScreen();
 });
@@ -36,9 +36,9 @@ it('keeps the icon of an existing record when its title changes', async () => {
 it('keeps a picked icon when the title changes', async () => {
   render(<TestForm />);
   await searchPicker(' Hoover ');
-  await pressControl('radio', 'Vacuum');
+  await selectOption('Vacuum');
 
-  await fillField('Title', 'Make the beds');
+  await fillFields({ Title: 'Make the beds' });
 
   expect(screen.getByRole('button', { name: 'Change icon: Vacuum' })).toBeOnTheScreen();
 });

@@ -2,13 +2,23 @@ import { screen } from '@testing-library/react-native';
 import { rewardRepository } from '../../../database/records';
 import type { Reward } from '../../../domain/entities';
 import { buildChild, buildRedemption, buildReward } from '../../../testing/builders';
-import { fillField, pressButton, pressControl, renderTab, saveEditor } from '../../../testing/recordScreens';
+import { renderTab, saveEditor } from '../../../testing/recordScreens';
+import {
+  fillFields,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+  toggleSwitch,
+} from '../../../testing/userActions';
 
 const maya = buildChild({ name: 'Maya' });
 const leo = buildChild({ name: 'Leo' });
 
 async function openReward(fields: Partial<Reward> = {}) {
-  const { readDatabase } = await renderTab('Rewards', { children: [maya, leo], rewards: [buildReward(fields)] });
+  const { readDatabase } = await renderTab('Rewards', {
+    children: [maya, leo],
+    rewards: [buildReward(fields)],
+  });
   await pressButton(/^Movie pick/);
 
   async function saveReward() {
@@ -21,7 +31,7 @@ async function openReward(fields: Partial<Reward> = {}) {
 it('saves the highest cost', async () => {
   const { saveReward } = await openReward();
 
-  await fillField('Cost', '10,000');
+  await fillFields({ Cost: '10,000' });
 
   expect(await saveReward()).toMatchObject({ cost: 10_000 });
 });
@@ -32,7 +42,7 @@ it.each([
   { label: 'Each week', text: '0', expected: 'Enter a whole number from 1 to 1,000' },
 ])('refuses "$text" for $label', async ({ label, text, expected }) => {
   await openReward({ weeklyStock: 2 });
-  await fillField(label, text);
+  await fillFields({ [label]: text });
 
   await pressButton('Save reward');
 
@@ -42,9 +52,9 @@ it.each([
 it('saves a weekly stock for each child', async () => {
   const { saveReward } = await openReward();
 
-  await pressControl('switch', 'Weekly stock');
+  await toggleSwitch('Weekly stock');
   await pressButton('Increase Each week');
-  await pressControl('radio', 'For each child');
+  await selectOption('For each child');
 
   expect(await saveReward()).toMatchObject({ weeklyStock: 2, stockPerChild: true });
 });
@@ -52,7 +62,7 @@ it('saves a weekly stock for each child', async () => {
 it('removes the weekly stock', async () => {
   const { saveReward } = await openReward({ weeklyStock: 2 });
 
-  await pressControl('switch', 'Weekly stock');
+  await toggleSwitch('Weekly stock');
 
   expect(await saveReward()).toMatchObject({ weeklyStock: null });
 });
@@ -60,7 +70,7 @@ it('removes the weekly stock', async () => {
 it('saves that a reward needs approval', async () => {
   const { saveReward } = await openReward();
 
-  await pressControl('switch', 'Needs my approval');
+  await toggleSwitch('Needs my approval');
 
   expect(await saveReward()).toMatchObject({ needsApproval: true });
 });
@@ -68,7 +78,7 @@ it('saves that a reward needs approval', async () => {
 it('limits a reward to a chosen child', async () => {
   const { saveReward } = await openReward();
 
-  await pressControl('checkbox', 'Leo');
+  await toggleCheckbox('Leo');
 
   expect(await saveReward()).toMatchObject({ childIds: [leo.id] });
 });
@@ -76,14 +86,18 @@ it('limits a reward to a chosen child', async () => {
 it('opens a reward to everyone again', async () => {
   const { saveReward } = await openReward({ childIds: [leo.id] });
 
-  await pressControl('checkbox', 'Everyone');
+  await toggleCheckbox('Everyone');
 
   expect(await saveReward()).toMatchObject({ childIds: [] });
 });
 
 it('deactivates a reward with history', async () => {
   const reward = buildReward();
-  await renderTab('Rewards', { children: [maya], rewards: [reward], transactions: [buildRedemption(maya, reward)] });
+  await renderTab('Rewards', {
+    children: [maya],
+    rewards: [reward],
+    transactions: [buildRedemption(maya, reward)],
+  });
   await pressButton(/^Movie pick/);
 
   await pressButton('Remove');

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { rewardRepository } from '../../../database/records';
 import type { Reward } from '../../../domain/entities';
 import { buildChild, buildReward } from '../../../testing/builders';
-import { pressButton, pressControl, renderTab, saveEditor } from '../../../testing/recordScreens';
+import { moveRow, renderTab, saveEditor } from '../../../testing/recordScreens';
+import { pressButton, selectOption } from '../../../testing/userActions';
 
 const maya = buildChild({ name: 'Maya' });
 const leo = buildChild({ name: 'Leo' });
@@ -26,7 +27,7 @@ it("describes a reward's stock and approval", async () => {
 it("hides a sibling's reward under a filter, but not one for everyone", async () => {
   await renderRewards({ title: 'Movie pick' }, { title: 'Sleepover', childIds: [maya.id] });
 
-  await pressControl('radio', 'Leo');
+  await selectOption('Leo');
 
   expect(screen.getByText('Movie pick')).toBeOnTheScreen();
   expect(screen.queryByText('Sleepover')).not.toBeOnTheScreen();
@@ -54,7 +55,7 @@ it('restores an inactive reward', async () => {
 it('moves a reward down', async () => {
   const { readDatabase } = await renderRewards({ title: 'A' }, { title: 'B' });
 
-  fireEvent(screen.getByRole('button', { name: /^A,/ }), 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } });
+  moveRow(/^A,/, 'moveDown');
 
   await waitFor(async () => {
     expect(await readDatabase(rewardRepository.list)).toMatchObject([{ title: 'B' }, { title: 'A' }]);

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { taskRepository } from '../../../database/records';
 import { findTurnChild } from '../../../domain/assignment';
 import { buildChild, buildTask, TODAY } from '../../../testing/builders';
-import { fillField, pressButton, pressControl, renderTab, saveEditor } from '../../../testing/recordScreens';
+import { renderTab, saveEditor } from '../../../testing/recordScreens';
+import {
+  fillFields,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+  toggleSwitch,
+} from '../../../testing/userActions';
 
 const maya = buildChild({ name: 'Maya' });
 const sam = buildChild({ name: 'Sam', birthYear: 2012 });
@@ -10,7 +17,7 @@ const sam = buildChild({ name: 'Sam', birthYear: 2012 });
 async function openNewTask({ title = 'Feed the dog', children = [maya, sam] } = {}) {
   const { readDatabase } = await renderTab('Tasks', { children });
   await pressButton('New task');
-  await fillField('Title', title);
+  await fillFields({ Title: title });
 
   async function saveTask() {
     await saveEditor();
@@ -30,7 +37,11 @@ describe('a new task', () => {
   it('needs only a title, and is daily for every child', async () => {
     const { saveTask } = await openNewTask({ title: ' Feed the dog ' });
 
-    expect(await saveTask()).toMatchObject({ title: 'Feed the dog', frequency: 'daily', childIds: [maya.id, sam.id] });
+    expect(await saveTask()).toMatchObject({
+      title: 'Feed the dog',
+      frequency: 'daily',
+      childIds: [maya.id, sam.id],
+    });
   });
 
   it('can be saved before the family has a child', async () => {
@@ -42,16 +53,16 @@ describe('a new task', () => {
   it('needs approval when it is unlimited', async () => {
     const { saveTask } = await openNewTask();
 
-    await pressControl('radio', 'Unlimited');
+    await selectOption('Unlimited');
 
     expect(await saveTask()).toMatchObject({ frequency: 'unlimited', needsApproval: true });
   });
 
   it("keeps the parent's choice of approval when the frequency changes", async () => {
     await openNewTask();
-    await pressControl('switch', 'Needs my approval');
+    await toggleSwitch('Needs my approval');
 
-    await pressControl('radio', 'Weekly');
+    await selectOption('Weekly');
 
     expect(screen.getByRole('switch', { name: 'Needs my approval' })).toBeChecked();
   });
@@ -64,7 +75,7 @@ describe('validation', () => {
     { label: 'Worth', text: '1001', expected: 'Enter a whole number from 1 to 1,000' },
   ])('shows "$expected" and keeps the typed text', async ({ label, text, expected }) => {
     await openNewTask();
-    await fillField(label, text);
+    await fillFields({ [label]: text });
 
     await pressButton('Save task');
 
@@ -74,7 +85,7 @@ describe('validation', () => {
 
   it('requires a child', async () => {
     await openMondayTask();
-    await pressControl('checkbox', 'Maya');
+    await toggleCheckbox('Maya');
 
     await pressButton('Save task');
 
@@ -83,7 +94,7 @@ describe('validation', () => {
 
   it('requires a weekday for a daily task', async () => {
     await openMondayTask();
-    await pressControl('checkbox', 'Monday');
+    await toggleCheckbox('Monday');
 
     await pressButton('Save task');
 
@@ -92,8 +103,8 @@ describe('validation', () => {
 
   it('gives every weekday to a weekly task that has none', async () => {
     const { readDatabase } = await openMondayTask();
-    await pressControl('checkbox', 'Monday');
-    await pressControl('radio', 'Weekly');
+    await toggleCheckbox('Monday');
+    await selectOption('Weekly');
 
     await saveEditor();
 
@@ -106,7 +117,7 @@ describe('the age range', () => {
     const { saveTask } = await openNewTask();
 
     await pressButton(/^Age range/);
-    await fillField('Youngest', ' 6 ');
+    await fillFields({ Youngest: ' 6 ' });
     await pressButton('Done');
 
     expect(await saveTask()).toMatchObject({ minAge: 6, maxAge: null });
@@ -116,7 +127,7 @@ describe('the age range', () => {
     await openNewTask();
 
     await pressButton(/^Age range/);
-    await fillField('Youngest', '10');
+    await fillFields({ Youngest: '10' });
 
     expect(screen.getByText('The age range hides this from Maya (8)')).toBeOnTheScreen();
   });
@@ -125,8 +136,8 @@ describe('the age range', () => {
     await openNewTask();
 
     await pressButton(/^Age range/);
-    await fillField('Youngest', '10');
-    await fillField('Oldest', '9');
+    await fillFields({ Youngest: '10' });
+    await fillFields({ Oldest: '9' });
     await pressButton('Done');
 
     expect(await screen.findByRole('alert')).toHaveTextContent("Can't be below the youngest age");
@@ -137,23 +148,23 @@ describe('routines', () => {
   it('saves the chosen weekdays', async () => {
     const { saveTask } = await openNewTask();
 
-    await pressControl('checkbox', 'Saturday');
-    await pressControl('checkbox', 'Sunday');
+    await toggleCheckbox('Saturday');
+    await toggleCheckbox('Sunday');
 
     expect(await saveTask()).toMatchObject({ weekdays: [1, 2, 3, 4, 5] });
   });
 
   it.each([
-    { role: 'radio', name: 'Evening', expected: { timeOfDay: 'evening' } },
-    { role: 'radio', name: 'First come', expected: { assignmentMode: 'exclusive' } },
-    { role: 'radio', name: 'Taking turns', expected: { assignmentMode: 'rotation' } },
-    { role: 'switch', name: 'One-time', expected: { isOneTime: true } },
-    { role: 'switch', name: 'Every other week', expected: { alternateWeekStart: '2027-01-04' } },
-  ])('saves the option $name', async ({ role, name, expected }) => {
+    { chooseOption: selectOption, name: 'Evening', expected: { timeOfDay: 'evening' } },
+    { chooseOption: selectOption, name: 'First come', expected: { assignmentMode: 'exclusive' } },
+    { chooseOption: selectOption, name: 'Taking turns', expected: { assignmentMode: 'rotation' } },
+    { chooseOption: toggleSwitch, name: 'One-time', expected: { isOneTime: true } },
+    { chooseOption: toggleSwitch, name: 'Every other week', expected: { alternateWeekStart: '2027-01-04' } },
+  ])('saves the option $name', async ({ chooseOption, name, expected }) => {
     const { saveTask } = await openNewTask();
 
     await pressButton(/^More options/);
-    await pressControl(role, name);
+    await chooseOption(name);
     await pressButton('Done');
 
     expect(await saveTask()).toMatchObject(expected);
@@ -172,7 +183,7 @@ describe('routines', () => {
     await openNewTask();
 
     await pressButton(/^More options/);
-    await pressControl('radio', 'Taking turns');
+    await selectOption('Taking turns');
 
     expect(screen.getByLabelText(`Today: ${String(expectedChild?.name)}`)).toBeOnTheScreen();
   });

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { taskRepository } from '../../../database/records';
 import type { Task } from '../../../domain/entities';
 import { buildChild, buildTask } from '../../../testing/builders';
-import { pressButton, pressControl, renderTab } from '../../../testing/recordScreens';
+import { moveRow, renderTab } from '../../../testing/recordScreens';
+import { pressButton, selectOption } from '../../../testing/userActions';
 
 const maya = buildChild({ name: 'Maya' });
 const leo = buildChild({ name: 'Leo', birthYear: 2023 });
@@ -10,10 +11,6 @@ const leo = buildChild({ name: 'Leo', birthYear: 2023 });
 function renderTasks(...taskFields: Partial<Task>[]) {
   const tasks = taskFields.map((fields) => buildTask({ childIds: [maya.id], ...fields }));
   return renderTab('Tasks', { children: [maya, leo], tasks });
-}
-
-function moveRow(name: RegExp, actionName: string) {
-  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 describe('the list', () => {
@@ -28,7 +25,9 @@ describe('the list', () => {
   it("labels a row with the task's value, schedule and children", async () => {
     await renderTasks({ value: 1, weekdays: [1, 3, 6], childIds: [maya.id, leo.id] });
 
-    expect(screen.getByRole('button', { name: 'Reading time, 1 star, Mon, Wed, Sat, Maya and Leo' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Reading time, 1 star, Mon, Wed, Sat, Maya and Leo' }),
+    ).toBeOnTheScreen();
   });
 
   it('says when no child can see a task', async () => {
@@ -40,7 +39,7 @@ describe('the list', () => {
   it("shows only the selected child's tasks", async () => {
     await renderTasks({ title: 'Homework' }, { title: 'Tidy toys', childIds: [leo.id] });
 
-    await pressControl('radio', 'Leo');
+    await selectOption('Leo');
 
     expect(screen.getByText('Tidy toys')).toBeOnTheScreen();
     expect(screen.queryByText('Homework')).not.toBeOnTheScreen();
@@ -63,25 +62,39 @@ describe('reordering', () => {
     moveRow(/^B,/, 'moveUp');
 
     await waitFor(async () => {
-      expect(await readDatabase(taskRepository.list)).toMatchObject([{ title: 'B' }, { title: 'X' }, { title: 'A' }]);
+      expect(await readDatabase(taskRepository.list)).toMatchObject([
+        { title: 'B' },
+        { title: 'X' },
+        { title: 'A' },
+      ]);
     });
   });
 
   it("keeps the index of another child's task under a filter", async () => {
-    const { readDatabase } = await renderTasks({ title: 'A' }, { title: 'L', childIds: [leo.id] }, { title: 'B' });
-    await pressControl('radio', 'Maya');
+    const { readDatabase } = await renderTasks(
+      { title: 'A' },
+      { title: 'L', childIds: [leo.id] },
+      { title: 'B' },
+    );
+    await selectOption('Maya');
 
     moveRow(/^A,/, 'moveDown');
 
     await waitFor(async () => {
-      expect(await readDatabase(taskRepository.list)).toMatchObject([{ title: 'B' }, { title: 'L' }, { title: 'A' }]);
+      expect(await readDatabase(taskRepository.list)).toMatchObject([
+        { title: 'B' },
+        { title: 'L' },
+        { title: 'A' },
+      ]);
     });
   });
 
   it('offers no move up for the first task', async () => {
     await renderTasks({ title: 'A' }, { title: 'B' });
 
-    expect(screen.getByRole('button', { name: /^A,/ })).toHaveProp('accessibilityActions', [{ name: 'moveDown', label: 'Move down' }]);
+    expect(screen.getByRole('button', { name: /^A,/ })).toHaveProp('accessibilityActions', [
+      { name: 'moveDown', label: 'Move down' },
+    ]);
   });
 });
 
@@ -107,7 +120,7 @@ describe('templates', () => {
 
   it("lists only the templates for the selected child's age", async () => {
     await renderTasks();
-    await pressControl('radio', 'Leo');
+    await selectOption('Leo');
 
     await pressButton('From template');
 
