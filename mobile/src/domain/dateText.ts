@@ -10,13 +10,23 @@ export function formatDate(date: LocalDate, pattern: string): string {
   return DateTime.fromISO(date, { zone: 'utc', locale: LOCALE }).toFormat(pattern);
 }
 
+function isSameYear(date: LocalDate, otherDate: LocalDate): boolean {
+  return date.slice(0, 4) === otherDate.slice(0, 4);
+}
+
 /** "Today", "Yesterday", "Tomorrow", "Thursday 7 January" or, in another year, "31 December 2026". */
 export function formatDay(date: LocalDate, today: LocalDate): string {
   if (date === today) return 'Today';
   if (date === addDays(today, -1)) return 'Yesterday';
   if (date === addDays(today, 1)) return 'Tomorrow';
-  const isSameYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, isSameYear ? 'cccc d LLLL' : 'd LLLL yyyy');
+  return formatDate(date, isSameYear(date, today) ? 'cccc d LLLL' : 'd LLLL yyyy');
+}
+
+/** A short day for use inside a sentence: "today", "yesterday", "tomorrow", "Thu 7 Jan" or "31 Dec 2026". */
+export function formatInlineDay(date: LocalDate, today: LocalDate): string {
+  const isAdjacent = addDays(today, -1) <= date && date <= addDays(today, 1);
+  if (isAdjacent) return formatDay(date, today).toLowerCase();
+  return formatDate(date, isSameYear(date, today) ? 'ccc d LLL' : 'd LLL yyyy');
 }
 
 /** The time of day in `timeZone`, such as "18:30". */

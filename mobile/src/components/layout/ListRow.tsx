@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import type { ColorName } from '../../theme/buildTheme';
 import { createStyles } from '../../theme/createStyles';
+import { useIsCompact } from '../../theme/useIsCompact';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -14,6 +15,8 @@ interface ListRowProps extends Pick<AccessibilityProps, 'accessibilityActions' |
   /** The current value of a setting, shown before the chevron. */
   value?: string;
   trailing?: ReactNode;
+  /** Moves `trailing` below the texts in a compact window, where it would leave them no room. */
+  isTrailingWide?: boolean;
   hasChevron?: boolean;
   onPress?: () => void;
   isDisabled?: boolean;
@@ -29,6 +32,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  isTrailingWide = false,
   hasChevron = false,
   onPress,
   isDisabled = false,
@@ -36,6 +40,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles();
+  const isStacked = useIsCompact() && isTrailingWide;
   const content = (
     <>
       {leading}
@@ -50,13 +55,14 @@ export function ListRow({
         ) : (
           subtitle
         )}
+        {isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
       {value !== undefined && (
         <Text variant="footnote" color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
       )}
-      {trailing}
+      {!isStacked && trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   );
@@ -85,5 +91,6 @@ const useStyles = createStyles(({ spacing, touchSize }) => ({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: spacing.xs },
   value: { maxWidth: '45%' },
 }));

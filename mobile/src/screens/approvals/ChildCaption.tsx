@@ -25,5 +25,5 @@ export function ChildCaption({ childId, detail }: ChildCaptionProps) {
 
 const useStyles = createStyles(() => ({
   row: { flexDirection: 'row', gap: 6 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 }));

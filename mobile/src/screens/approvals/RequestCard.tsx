@@ -12,6 +12,7 @@ import { useBalance } from '../../queries/children';
 import { useFamily } from '../../queries/family';
 import { useCurrentMinute } from '../../queries/time';
 import { createStyles } from '../../theme/createStyles';
+import { useIsCompact } from '../../theme/useIsCompact';
 import { explainStatus } from '../history/transactionText';
 import { useTransactionIcon } from '../history/useTransactionIcon';
 import { ChildCaption } from './ChildCaption';
@@ -26,6 +27,7 @@ interface RequestCardProps {
 export function RequestCard({ transaction, childName, onApprove, onReject }: RequestCardProps) {
   const { title, amount, kind, childId, createdAt } = transaction;
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const family = useFamily();
   const now = useCurrentMinute();
   const icon = useTransactionIcon(transaction);
@@ -42,12 +44,13 @@ export function RequestCard({ transaction, childName, onApprove, onReject }: Req
   return (
     <Card style={styles.card}>
       <View style={styles.request}>
-        <IconTile icon={icon} size={52} />
+        <IconTile icon={icon} size={isCompact ? 44 : 52} />
         <View style={styles.texts}>
           <Text variant="cardTitle">{title}</Text>
           <ChildCaption childId={childId} detail={detail} />
+          {isCompact && <CoinAmount isSigned amount={amount} />}
         </View>
-        <CoinAmount isSigned amount={amount} />
+        {!isCompact && <CoinAmount isSigned amount={amount} />}
       </View>
       {conflictText !== null && <NoticeBanner tone="warning" icon="alert-circle" message={conflictText} />}
       <View style={styles.actions}>

@@ -17,6 +17,7 @@ export function ToGiveRow({ transaction, childName, onMarkGiven }: ToGiveRowProp
   const day = formatDay(transaction.localDate, useToday());
   return (
     <ListRow
+      isTrailingWide
       title={transaction.title}
       subtitle={`${childName} · ${day}`}
       leading={<IconTile icon={icon} />}

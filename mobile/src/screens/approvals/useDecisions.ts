@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useSnackbar } from '../../components/snackbar/SnackbarContext';
 import type { Transaction } from '../../domain/entities';
 import { formatCount } from '../../domain/text';
@@ -9,6 +9,7 @@ import {
   useFulfillRedemption,
 } from '../../queries/transactions';
 import { useServices } from '../../services/ServicesContext';
+import { useTimeout } from '../../utils/useTimeout';
 import { describeOutcome } from '../history/transactionText';
 
 /** After a decision the next request moves under the finger, where a double tap would decide it too. */
@@ -24,11 +25,7 @@ export function useDecisions() {
   const fulfillMutation = useFulfillRedemption();
   const [isLocked, setIsLocked] = useState(false);
 
-  useEffect(() => {
-    if (!isLocked) return;
-    const timer = setTimeout(() => setIsLocked(false), PRESS_LOCK_MS);
-    return () => clearTimeout(timer);
-  }, [isLocked]);
+  useTimeout(() => setIsLocked(false), isLocked ? PRESS_LOCK_MS : null);
 
   function confirmDecision(message: string): void {
     playHaptic('success');

@@ -68,6 +68,7 @@ function ChildDetail({ child }: { child: Child }) {
         header={<ChildOverview child={child} onGiveBonus={() => setOpenSheet('bonus')} />}
         contentContainerStyle={contentStyle}
         refreshControl={refreshControl}
+        onReview={() => navigation.navigate('Approvals')}
         onScroll={({ nativeEvent }) => setIsNameHidden(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
       />
       {openSheet && (

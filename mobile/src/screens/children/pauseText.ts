@@ -1,15 +1,9 @@
 import { addDays, type LocalDate } from '../../domain/calendar';
-import { formatDay } from '../../domain/dateText';
+import { formatInlineDay } from '../../domain/dateText';
 import type { Child } from '../../domain/entities';
 import { findPause } from '../../domain/pauses';
 
-/** "today", "tomorrow" or "Friday 15 January", for use inside a sentence. */
-function formatInlineDay(date: LocalDate, today: LocalDate): string {
-  const day = formatDay(date, today);
-  return date <= addDays(today, 1) ? day.toLowerCase() : day;
-}
-
-/** "for today" or "until Friday 15 January". `endDate` is the last paused day. */
+/** "for today" or "until Fri 15 Jan". `endDate` is the last paused day. */
 export function formatPausePeriod(endDate: LocalDate, today: LocalDate): string {
   return `${endDate === today ? 'for' : 'until'} ${formatInlineDay(endDate, today)}`;
 }

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Mascot } from '../../components/art/Mascot';
 import { Touchable } from '../../components/controls/Touchable';
 import { ControlIconTile } from '../../components/display/IconTile';
@@ -14,9 +14,7 @@ import { useApprovals } from '../../queries/transactions';
 import { createStyles } from '../../theme/createStyles';
 import { NEUTRAL_COLORS } from '../../theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
-
-/** Below this window width, the mascot gives its space to the text. */
-const MIN_MASCOT_WIDTH = 350;
+import { useIsCompact } from '../../theme/useIsCompact';
 
 /** The way to Approvals: prominent while a child waits for a decision, quiet when rewards only need giving. */
 export function ApprovalsCard() {
@@ -53,7 +51,7 @@ interface WaitingCardProps {
 function WaitingCard({ transactions, onPress }: WaitingCardProps) {
   const styles = useStyles();
   const { gradient } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const rewardCount = transactions.filter(({ kind }) => kind === 'redeem').length;
   const title = `${formatNumber(transactions.length)} waiting for you`;
   const subtitle = formatTaskAndRewardCounts(transactions.length - rewardCount, rewardCount);
@@ -61,7 +59,7 @@ function WaitingCard({ transactions, onPress }: WaitingCardProps) {
   return (
     <Touchable aria-label={`Review: ${title}, ${subtitle}`} onPress={onPress}>
       <LinearGradient colors={gradient} style={styles.card}>
-        {width / fontScale >= MIN_MASCOT_WIDTH && <Mascot pose="wave" size={52} />}
+        {!isCompact && <Mascot pose="wave" size={52} />}
         <View style={styles.texts}>
           <Text variant="cardTitle" color="onScene">
             {title}

@@ -9,11 +9,14 @@ import { useParentNavigation } from '../../navigation/types';
 import { useActiveChildren, useChildSummaries, type ChildSummary } from '../../queries/children';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useIsCompact } from '../../theme/useIsCompact';
 import { useIsTablet } from '../../theme/useIsTablet';
 import { ChildCard } from './ChildCard';
 import type { QuickAction } from './quickActions/types';
 
 const CARD_HEIGHT = 170;
+/** A longer name does not fit beside the balance. */
+const MAX_INLINE_NAME_LENGTH = 10;
 
 interface ChildCardGridProps {
   onAction: (action: QuickAction, childId: string) => void;
@@ -22,6 +25,7 @@ interface ChildCardGridProps {
 export function ChildCardGrid({ onAction }: ChildCardGridProps) {
   const { radius } = useTheme();
   const activeChildren = useActiveChildren();
+  const isStacked = useIsCompact() || activeChildren.some(({ name }) => name.length > MAX_INLINE_NAME_LENGTH);
   const summariesQuery = useChildSummaries();
   const skeleton = (
     <Skeleton>
@@ -37,6 +41,7 @@ export function ChildCardGrid({ onAction }: ChildCardGridProps) {
     <ChildCard
       key={summary.child.id}
       summary={summary}
+      isStacked={isStacked}
       onAction={(action) => onAction(action, summary.child.id)}
     />
   );

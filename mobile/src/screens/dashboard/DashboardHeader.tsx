@@ -5,6 +5,7 @@ import { formatDate } from '../../domain/dateText';
 import { useFamily } from '../../queries/family';
 import { useConnection, useQueuedChangeCount } from '../../queries/sync';
 import { useCurrentMinute, useToday } from '../../queries/time';
+import { useIsCompact } from '../../theme/useIsCompact';
 import { KioskButton } from './KioskButton';
 
 function getGreeting(now: number, timeZone: string): string {
@@ -23,7 +24,7 @@ function useSyncLabel(): string | null {
 
 export function DashboardHeader() {
   const greeting = getGreeting(useCurrentMinute(), useFamily().timeZone);
-  const date = formatDate(useToday(), 'cccc d LLLL');
+  const date = formatDate(useToday(), useIsCompact() ? 'ccc d LLL' : 'cccc d LLLL');
   const syncLabel = useSyncLabel();
   return (
     <PageHeader

@@ -6,10 +6,12 @@ import { useParentNavigation } from '../../navigation/types';
 import { useStartKiosk } from '../../queries/childMode';
 import { useActiveChildren } from '../../queries/children';
 import { useFamily } from '../../queries/family';
+import { useIsCompact } from '../../theme/useIsCompact';
 
 /** Starts kiosk in one tap once the family uses it. Until then, it explains kiosk first. */
 export function KioskButton() {
   const navigation = useParentNavigation();
+  const isCompact = useIsCompact();
   const { kioskEnabled } = useFamily();
   const hasChildren = useActiveChildren().length > 0;
   const startKiosk = useStartKiosk();
@@ -43,7 +45,7 @@ export function KioskButton() {
 
   return (
     <>
-      <PillButton label="Kiosk" icon="happy-outline" onPress={handlePress} />
+      <PillButton label="Kiosk" icon={isCompact ? undefined : 'happy-outline'} onPress={handlePress} />
       {isSheetOpen && (
         <ConfirmSheet
           illustration={<Mascot pose="wave" size={96} />}

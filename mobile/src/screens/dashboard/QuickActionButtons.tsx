@@ -5,6 +5,7 @@ import { Text } from '../../components/display/Text';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { TONE_COLORS, type Tone } from '../../theme/tones';
+import { useIsCompact } from '../../theme/useIsCompact';
 import type { QuickAction } from './quickActions/types';
 
 interface ActionButton {
@@ -36,6 +37,7 @@ interface QuickActionButtonsProps {
 export function QuickActionButtons({ childName, onPress }: QuickActionButtonsProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const labelVariant = useIsCompact() ? 'caption' : 'smallLabel';
 
   return (
     <View style={styles.row}>
@@ -49,7 +51,7 @@ export function QuickActionButtons({ childName, onPress }: QuickActionButtonsPro
             style={[styles.button, { backgroundColor: colors[background] }]}
           >
             <Icon name={icon} color={foreground} />
-            <Text variant="smallLabel" color={foreground}>
+            <Text variant={labelVariant} color={foreground}>
               {label}
             </Text>
           </Touchable>

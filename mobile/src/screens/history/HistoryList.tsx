@@ -4,7 +4,6 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { RowCardCell } from '../../components/layout/RowCardCell';
 import { SectionHeading } from '../../components/layout/SectionHeading';
-import { Sheet } from '../../components/sheets/Sheet';
 import type { LocalDate } from '../../domain/calendar';
 import { formatDay } from '../../domain/dateText';
 import type { Child, Transaction } from '../../domain/entities';
@@ -12,8 +11,8 @@ import { useToday } from '../../queries/time';
 import { useHistory } from '../../queries/transactions';
 import { createStyles } from '../../theme/createStyles';
 import { HistoryRow } from './HistoryRow';
+import { TransactionSheet } from './TransactionSheet';
 import type { Audience, Viewpoint } from './transactionText';
-import { UndoAction } from './UndoAction';
 import { useViewpoint } from './useViewpoint';
 
 interface DaySection {
@@ -29,6 +28,8 @@ interface HistoryListProps extends Pick<
   audience: Audience;
   /** Scrolls with the list. */
   header?: ReactElement;
+  /** Opens the screen on which a parent decides pending transactions. */
+  onReview?: () => void;
 }
 
 /** `transactions` must be sorted by day. */
@@ -43,7 +44,7 @@ function groupByDay(transactions: Transaction[]): DaySection[] {
 }
 
 /** A child's transactions by day, read a page at a time. Pressing one opens the sheet that can undo it. */
-export function HistoryList({ child, audience, header, ...listProps }: HistoryListProps) {
+export function HistoryList({ child, audience, header, onReview, ...listProps }: HistoryListProps) {
   const styles = useStyles();
   const today = useToday();
   const viewpoint = useViewpoint(child, audience);
@@ -82,10 +83,12 @@ export function HistoryList({ child, audience, header, ...listProps }: HistoryLi
         {...listProps}
       />
       {selectedTransaction && (
-        <Sheet title={formatDay(selectedTransaction.localDate, today)} onClose={() => setSelectedId(null)}>
-          <HistoryRow transaction={selectedTransaction} viewpoint={viewpoint} />
-          <UndoAction transaction={selectedTransaction} audience={audience} />
-        </Sheet>
+        <TransactionSheet
+          transaction={selectedTransaction}
+          viewpoint={viewpoint}
+          onReview={onReview}
+          onClose={() => setSelectedId(null)}
+        />
       )}
     </>
   );

@@ -30,6 +30,7 @@ export const HistoryRow = memo(function HistoryRow({ transaction, viewpoint, onP
         subtitle={describeOrigin(transaction, viewpoint)}
         leading={<IconTile icon={icon} isGreyed={isRejected} />}
         trailing={<TransactionResult transaction={transaction} audience={viewpoint.audience} />}
+        isTrailingWide={transaction.status !== 'approved'}
         onPress={onPress && (() => onPress(transaction.id))}
       />
       {explanation !== null && (

@@ -4,12 +4,12 @@ import { NoticeBanner } from '../../components/feedback/NoticeBanner';
 import { useSheetSubmit } from '../../components/sheets/useSheetSubmit';
 import { useSnackbar } from '../../components/snackbar/SnackbarContext';
 import { formatCredits, type Currency } from '../../domain/currency';
-import { canChildUndo, getBalanceDelta, isTransitionAllowed } from '../../domain/decisions';
+import { getBalanceDelta, isTransitionAllowed } from '../../domain/decisions';
 import type { Transaction } from '../../domain/entities';
 import { useBalance } from '../../queries/children';
 import { useFamily } from '../../queries/family';
+import { useCanChildUndo } from '../../queries/time';
 import { useUndoTransaction } from '../../queries/transactions';
-import { useServices } from '../../services/ServicesContext';
 import type { Audience } from './transactionText';
 
 interface UndoActionProps {
@@ -25,7 +25,7 @@ function describeBalanceDelta(delta: number, currency: Currency): string {
 /** The Undo button of a transaction's sheet, or the reason why it has none. */
 export function UndoAction({ transaction, audience }: UndoActionProps) {
   const family = useFamily();
-  const { clock } = useServices();
+  const canChildUndo = useCanChildUndo(transaction);
   const { showSnackbar } = useSnackbar();
   const { data: balance } = useBalance(transaction.childId);
   const delta = getBalanceDelta(transaction, 'undo');
@@ -40,7 +40,7 @@ export function UndoAction({ transaction, audience }: UndoActionProps) {
   if (!isTransitionAllowed(transaction, 'undo')) {
     return <Refusal message="This doesn't count towards the balance." />;
   }
-  if (audience === 'child' && !canChildUndo(transaction, clock.now())) {
+  if (audience === 'child' && !canChildUndo) {
     return <Refusal message="Not right? Ask a parent to undo it." />;
   }
   if (balance && balance.current + delta < 0) {

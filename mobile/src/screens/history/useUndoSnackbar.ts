@@ -1,6 +1,8 @@
 import { useSnackbar } from '../../components/snackbar/SnackbarContext';
+import { formatInlineDay } from '../../domain/dateText';
 import type { Child, Transaction } from '../../domain/entities';
 import { useFamily } from '../../queries/family';
+import { useToday } from '../../queries/time';
 import { useUndoTransaction } from '../../queries/transactions';
 import { useServices } from '../../services/ServicesContext';
 import { describeOutcome } from './transactionText';
@@ -8,6 +10,7 @@ import { describeOutcome } from './transactionText';
 /** Returns a function that announces a transaction that a parent has just made, and offers to undo it. */
 export function useUndoSnackbar() {
   const family = useFamily();
+  const today = useToday();
   const { playHaptic } = useServices();
   const { showSnackbar } = useSnackbar();
   const undoTransaction = useUndoTransaction();
@@ -20,9 +23,11 @@ export function useUndoSnackbar() {
   }
 
   return function showUndoSnackbar(transaction: Transaction, child: Child): void {
+    const outcome = describeOutcome(transaction, child.name, family);
+    const isBackdated = transaction.localDate < today;
     playHaptic(transaction.kind === 'earn' ? 'success' : 'impact');
     showSnackbar({
-      message: describeOutcome(transaction, child.name, family),
+      message: isBackdated ? `${outcome} for ${formatInlineDay(transaction.localDate, today)}` : outcome,
       tone: transaction.statusReason === 'capped' ? 'warning' : 'success',
       action: { label: 'Undo', onPress: () => handleUndo(transaction) },
     });

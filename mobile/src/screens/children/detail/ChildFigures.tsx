@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Coin } from '../../../components/display/Coin';
-import { ControlIconTile } from '../../../components/display/IconTile';
+import { GlossyGlyph } from '../../../components/display/GlossyGlyph';
 import { Text } from '../../../components/display/Text';
 import { QueryContent } from '../../../components/feedback/QueryContent';
 import { Skeleton, SkeletonBlock } from '../../../components/feedback/Skeleton';
@@ -12,12 +12,14 @@ import { isRewardVisible } from '../../../domain/visibility';
 import { useAchievements, useBalance } from '../../../queries/children';
 import { useRewards } from '../../../queries/rewards';
 import { createStyles } from '../../../theme/createStyles';
+import { useTheme } from '../../../theme/ThemeProvider';
 import { SavingsGoal } from './SavingsGoal';
 
 const CARD_HEIGHT = 81;
 
 export function ChildFigures({ child }: { child: Child }) {
   const styles = useStyles();
+  const { getHue } = useTheme();
   const balanceQuery = useBalance(child.id);
   const { data: achievements } = useAchievements(child.id);
   const goal = useRewards().find(
@@ -39,7 +41,14 @@ export function ChildFigures({ child }: { child: Child }) {
             <Figure
               label="Day streak"
               value={achievements?.streakDayCount}
-              icon={<ControlIconTile icon="flame" hue="orange" size={26} />}
+              icon={
+                <GlossyGlyph
+                  name="fire"
+                  backgroundColor={getHue('orange').solid}
+                  size={24}
+                  borderRadius={12}
+                />
+              }
             />
           </Card>
           {goal && <SavingsGoal reward={goal} savedAmount={Math.min(balance.spendable, goal.cost)} />}

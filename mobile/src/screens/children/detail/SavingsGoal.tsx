@@ -22,14 +22,17 @@ export function SavingsGoal({ reward, savedAmount }: SavingsGoalProps) {
     <Card style={styles.card}>
       <IconTile icon={reward.icon} />
       <View style={styles.content}>
-        <View style={styles.texts}>
-          <Text variant="label" style={styles.title}>
-            Saving for {reward.title}
+        <View style={styles.captions}>
+          <Text variant="footnote" color="textSecondary">
+            Saving for
           </Text>
           <Text variant="footnote" color="textSecondary">
             {formatNumber(savedAmount)} / {formatNumber(reward.cost)}
           </Text>
         </View>
+        <Text variant="label" style={styles.title}>
+          {reward.title}
+        </Text>
         <ProgressBar
           accessibilityLabel="Savings goal"
           progress={savedAmount / reward.cost}
@@ -42,7 +45,12 @@ export function SavingsGoal({ reward, savedAmount }: SavingsGoalProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
-  content: { flex: 1, gap: spacing.sm },
-  texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  content: { flex: 1, paddingBottom: spacing.xs },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { marginBottom: 6 },
 }));

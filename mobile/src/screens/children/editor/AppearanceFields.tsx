@@ -1,26 +1,24 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useController } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AVATAR_IDS, AVATAR_LABELS } from '../../../catalog/avatars';
-import { ChildAvatar } from '../../../components/display/ChildAvatar';
+import { ChildAvatar, type ChildAppearance } from '../../../components/display/ChildAvatar';
 import { Icon } from '../../../components/display/Icon';
 import { capitalizeText } from '../../../domain/text';
 import { createStyles } from '../../../theme/createStyles';
 import { HUE_NAMES } from '../../../theme/palette';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { useIsCompact } from '../../../theme/useIsCompact';
 import { useIsTablet } from '../../../theme/useIsTablet';
 import type { ChildForm } from './childForm';
 import { ChoiceGrid } from './ChoiceGrid';
 
-/** The window width from which six avatars of `AVATAR_SIZE` fit in a row. */
-const MIN_FULL_SIZE_WIDTH = 360;
-const AVATAR_SIZE = 44;
-const COMPACT_AVATAR_SIZE = 36;
+const GLYPH_SCALE = 0.65;
 
 export function AppearanceFields({ form: { control } }: { form: ChildForm }) {
   const styles = useStyles();
   const { getHue } = useTheme();
   const isTablet = useIsTablet();
-  const avatarSize = useWindowDimensions().width >= MIN_FULL_SIZE_WIDTH ? AVATAR_SIZE : COMPACT_AVATAR_SIZE;
   const { field: avatarField } = useController({ control, name: 'avatarId' });
   const { field: colorField } = useController({ control, name: 'color' });
 
@@ -33,7 +31,10 @@ export function AppearanceFields({ form: { control } }: { form: ChildForm }) {
         columnCount={isTablet ? 8 : 6}
         getLabel={(avatarId) => AVATAR_LABELS[avatarId]}
         renderOption={(avatarId) => (
-          <ChildAvatar child={{ avatarId, color: colorField.value }} size={avatarSize} />
+          <AvatarOption
+            child={{ avatarId, color: colorField.value }}
+            isSelected={avatarId === avatarField.value}
+          />
         )}
         onChange={avatarField.onChange}
       />
@@ -54,7 +55,21 @@ export function AppearanceFields({ form: { control } }: { form: ChildForm }) {
   );
 }
 
+function AvatarOption({ child, isSelected }: { child: ChildAppearance; isSelected: boolean }) {
+  const styles = useStyles();
+  const { tint, text } = useTheme().getHue(child.color);
+  const size = useIsCompact() ? 36 : 44;
+
+  if (isSelected) return <ChildAvatar child={child} size={size} />;
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: tint }]}>
+      <MaterialCommunityIcons name={child.avatarId} size={size * GLYPH_SCALE} color={text} />
+    </View>
+  );
+}
+
 const useStyles = createStyles(({ radius }) => ({
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
   swatch: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,6 +5,7 @@ import type { Child } from '../../../domain/entities';
 import { useRemoveChild } from '../../../queries/children';
 import { useFamily } from '../../../queries/family';
 import { useHasTransactions } from '../../../queries/transactions';
+import { useSingleSubmit } from '../../../utils/useSingleSubmit';
 
 interface RemoveChildSheetProps {
   child: Child;
@@ -17,12 +18,12 @@ export function RemoveChildSheet({ child, onRemoved, onClose }: RemoveChildSheet
   const { showSnackbar } = useSnackbar();
   const { data: hasHistory = true, isPending } = useHasTransactions(child.id);
   const removeChild = useRemoveChild();
-  if (isPending) return null;
-
-  const handleSuccess = ({ name, deleted }: Child) => {
+  const submitRemoval = useSingleSubmit(removeChild, ({ name, deleted }) => {
     showSnackbar({ message: `${name}'s profile was ${deleted ? 'deleted' : 'archived'}`, tone: 'neutral' });
     onRemoved();
-  };
+  });
+
+  if (isPending) return null;
   const action = hasHistory ? 'Archive' : 'Delete';
 
   return (
@@ -37,7 +38,7 @@ export function RemoveChildSheet({ child, onRemoved, onClose }: RemoveChildSheet
       }
       confirmLabel={action}
       isLoading={removeChild.isPending}
-      onConfirm={() => removeChild.mutate(child.id, { onSuccess: handleSuccess })}
+      onConfirm={() => submitRemoval(child.id)}
       onClose={onClose}
     />
   );

@@ -3,13 +3,15 @@ import { z } from 'zod';
 import { AVATAR_IDS } from '../../../catalog/avatars';
 import { parseWholeNumber } from '../../../components/forms/wholeNumber';
 import type { LocalDate } from '../../../domain/calendar';
-import type { Child } from '../../../domain/entities';
+import type { Child, HueName } from '../../../domain/entities';
 import { MAX_TEXT_LENGTH } from '../../../domain/limits';
 import { createTextSchema } from '../../../domain/validation';
 import { HUE_NAMES } from '../../../theme/palette';
 
 const MAX_AGE = 25;
 const PIN_PATTERN = /^\d{4}$/;
+/** In this order, consecutive siblings get colours that are easy to tell apart. */
+const DEFAULT_COLORS: HueName[] = ['violet', 'orange', 'teal', 'pink', 'blue', 'green', 'coral', 'gold'];
 
 export function createBirthYearSchema(today: LocalDate) {
   const currentYear = Number(today.slice(0, 4));
@@ -56,7 +58,7 @@ export function buildNewChildValues(siblings: Child[]): Partial<ChildFormValues>
     birthYear: '',
     pin: '',
     avatarId: pickUnusedOption(AVATAR_IDS, usedAvatarIds),
-    color: pickUnusedOption(HUE_NAMES, usedColors),
+    color: pickUnusedOption(DEFAULT_COLORS, usedColors),
     displayMode: null,
   };
 }

@@ -74,7 +74,7 @@ export function DeductContent({ child, onSaved, onManageItems }: QuickActionProp
         <EmptyState
           isCompact
           title="No house rules yet"
-          message="Agree a few together, and each is one tap from here."
+          message="Agree on a few together, and they will be listed here."
         />
       ) : (
         <RowGroup>

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { QueryContent, type QueryState } from '../../../components/feedback/QueryContent';
 import { ListSkeleton } from '../../../components/feedback/Skeleton';
 import { Divider } from '../../../components/layout/Divider';
 import { createStyles } from '../../../theme/createStyles';
+
+/** About five and a half rows. A fixed height keeps the first row within a thumb's reach, and the day picker still. */
+const LIST_HEIGHT = 368;
 
 interface SheetListProps<Item> {
   query: QueryState<Item[]>;
@@ -23,22 +26,25 @@ export function SheetList<Item extends { status: string }>({
   const isAvailable = (item: Item) => item.status === 'available';
 
   return (
-    <QueryContent query={query} skeleton={<ListSkeleton rowCount={4} />} fallbackStyle={styles.content}>
-      {(items) => (
-        <FlatList
-          data={[...items.filter(isAvailable), ...items.filter((item) => !isAvailable(item))]}
-          keyExtractor={getKey}
-          renderItem={({ item }) => renderRow(item)}
-          ItemSeparatorComponent={Divider}
-          ListEmptyComponent={emptyState}
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        />
-      )}
-    </QueryContent>
+    <View style={styles.list}>
+      <QueryContent query={query} skeleton={<ListSkeleton rowCount={4} />} fallbackStyle={styles.content}>
+        {(items) => (
+          <FlatList
+            data={[...items.filter(isAvailable), ...items.filter((item) => !isAvailable(item))]}
+            keyExtractor={getKey}
+            renderItem={({ item }) => renderRow(item)}
+            ItemSeparatorComponent={Divider}
+            ListEmptyComponent={emptyState}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          />
+        )}
+      </QueryContent>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  list: { flexShrink: 1, height: LIST_HEIGHT },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 }));

@@ -23,22 +23,28 @@ function getDoneLabel(task: Task, date: LocalDate, today: LocalDate): string {
 }
 
 export function TaskItemRow({ item, date, onPress }: TaskItemRowProps) {
-  const { task, status } = item;
+  const { task, status, completions } = item;
+  const completingChild = useChild(completions[0]?.childId);
+
   return (
     <ListRow
       title={task.title}
-      subtitle={describeSchedule(task)}
+      subtitle={
+        status === 'doneBySibling' && completingChild
+          ? `${completingChild.name} did it`
+          : describeSchedule(task)
+      }
       leading={<IconTile icon={task.icon} />}
       trailing={<TaskItemStatus item={item} date={date} />}
+      isTrailingWide={status !== 'available'}
       isDisabled={status !== 'available'}
       onPress={onPress}
     />
   );
 }
 
-function TaskItemStatus({ item: { task, status, completions }, date }: Omit<TaskItemRowProps, 'onPress'>) {
+function TaskItemStatus({ item: { task, status }, date }: Omit<TaskItemRowProps, 'onPress'>) {
   const today = useToday();
-  const completingChild = useChild(completions[0]?.childId);
 
   switch (status) {
     case 'available':
@@ -48,6 +54,6 @@ function TaskItemStatus({ item: { task, status, completions }, date }: Omit<Task
     case 'done':
       return <StatusPill label={getDoneLabel(task, date, today)} tone="success" icon="checkmark" />;
     case 'doneBySibling':
-      return <StatusPill label={`${completingChild?.name ?? 'Someone'} did it`} tone="neutral" />;
+      return <StatusPill label="Taken" tone="neutral" />;
   }
 }
