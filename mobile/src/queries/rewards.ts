@@ -6,19 +6,20 @@ import type { Reward } from '../domain/entities';
 import { createCommandHook } from './createCommandHook';
 import { useFamilyRecords } from './FamilyProvider';
 import { useToday } from './time';
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDatabaseQuery, type SubscriptionOptions } from './useDatabaseQuery';
 
 /** Inactive rewards included. */
 export function useRewards(): Reward[] {
   return useFamilyRecords().rewards;
 }
 
-export function useRewardItems(childId: string) {
+export function useRewardItems(childId: string, options?: SubscriptionOptions) {
   const today = useToday();
   return useDatabaseQuery({
     key: ['rewardItems', childId, today],
     tables: [children, rewards, transactions],
     read: (executor) => readRewardItems(executor, childId, today),
+    ...options,
   });
 }
 

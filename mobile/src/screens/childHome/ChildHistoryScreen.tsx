@@ -4,6 +4,7 @@ import { usePageContentStyle } from '../../components/layout/usePageContentStyle
 import { useChildNavigation } from '../../navigation/types';
 import { HistoryList } from '../history/HistoryList';
 import { useChildHome } from './ChildHomeProvider';
+import { ChildEmptyState } from './layout/ChildEmptyState';
 
 export function ChildHistoryScreen() {
   const navigation = useChildNavigation();
@@ -12,7 +13,19 @@ export function ChildHistoryScreen() {
 
   return (
     <Page isScrollable={false} header={<PageHeader title="My history" onBack={() => navigation.goBack()} />}>
-      <HistoryList child={child} audience="child" contentContainerStyle={contentStyle} />
+      <HistoryList
+        child={child}
+        audience="child"
+        contentContainerStyle={contentStyle}
+        emptyState={
+          <ChildEmptyState
+            pose="sleep"
+            icon="time"
+            title="Nothing here yet"
+            message="Everything you earn and spend will show here."
+          />
+        }
+      />
     </Page>
   );
 }

@@ -28,6 +28,7 @@ interface HistoryListProps extends Pick<
   audience: Audience;
   /** Scrolls with the list. */
   header?: ReactElement;
+  emptyState?: ReactElement;
   /** Opens the screen on which a parent decides pending transactions. */
   onReview?: () => void;
 }
@@ -66,7 +67,7 @@ export function HistoryList({ child, audience, header, onReview, ...listProps }:
         ListHeaderComponent={header}
         ListEmptyComponent={
           <QueryContent query={history} fallbackStyle={styles.heading}>
-            {() => <EmptyHistory viewpoint={viewpoint} />}
+            {() => emptyState ?? <EmptyHistory childName={child.name} />}
           </QueryContent>
         }
         renderSectionHeader={({ section }) => (
@@ -94,14 +95,13 @@ export function HistoryList({ child, audience, header, onReview, ...listProps }:
   );
 }
 
-function EmptyHistory({ viewpoint: { audience, childName } }: { viewpoint: Viewpoint }) {
-  const subject = audience === 'child' ? 'you earn and spend' : `${childName} earns and spends`;
+function EmptyHistory({ childName }: { childName: string }) {
   return (
     <EmptyState
       isCompact
       pose="sleep"
       title="Nothing here yet"
-      message={`Everything ${subject} will show here.`}
+      message={`Everything ${childName} earns and spends will show here.`}
     />
   );
 }

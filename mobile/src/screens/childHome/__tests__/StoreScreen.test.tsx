@@ -1,6 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readBalance } from '../../../database/childState';
-import { buildChild, buildOpeningBalance, buildRedemption, buildReward } from '../../../testing/builders';
+import {
+  buildChild,
+  buildOpeningBalance,
+  buildRedemption,
+  buildReward,
+  buildTask,
+} from '../../../testing/builders';
 import type { AppOptions } from '../../../testing/renderApp';
 import { findButton, getButton, queryButton, renderChildHome } from '../../../testing/renderChildHome';
 
@@ -95,6 +101,17 @@ describe('StoreScreen', () => {
     await user.press(getButton('Yes, get it!'));
 
     expect(await screen.findByText('This reward is back on Monday.')).toBeOnTheScreen();
+  });
+
+  it('enables a reward after the child earns the rest on the Tasks tab', async () => {
+    const { user } = await renderStore(15, { rewards: [movie], tasks: [buildTask({ childIds: [maya.id] })] });
+    await user.press(screen.getByRole('tab', { name: 'Tasks' }));
+    await user.press(getButton(/^Reading time, /));
+    await findButton('Balance: 20 stars');
+
+    await user.press(screen.getByRole('tab', { name: 'Store' }));
+
+    expect(await findButton('Movie pick, 20 stars, Get it!')).toBeEnabled();
   });
 
   it('says when there are no rewards', async () => {

@@ -63,7 +63,7 @@ describe('buildCelebrationMessage', () => {
     const actual = buildMessage({ badges: fourBadges });
 
     expect(actual).toMatchObject({
-      title: 'New badge: First step',
+      subtitle: 'First step · Do 1 task',
       lines: [{ text: 'New badges: Busy bee, Bright spark and High five' }],
     });
   });

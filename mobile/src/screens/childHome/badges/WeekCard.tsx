@@ -10,7 +10,7 @@ import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useChildHome } from '../ChildHomeProvider';
 
-const FLAME_SIZE = 36;
+const FLAME_SIZE = 34;
 
 export function WeekCard() {
   const styles = useStyles();

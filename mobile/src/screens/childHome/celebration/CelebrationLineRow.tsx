@@ -49,6 +49,6 @@ function LineIcon({ line, iconSize }: CelebrationLineRowProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
   medals: { flexDirection: 'row' },
 }));

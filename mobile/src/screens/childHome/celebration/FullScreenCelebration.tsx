@@ -128,8 +128,8 @@ const useStyles = createStyles(({ gradient, name, radius, spacing }) => ({
   },
   amount: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   lines: {
-    width: '100%',
-    maxWidth: 400,
+    minWidth: 240,
+    maxWidth: '100%',
     marginTop: spacing.sm,
     borderWidth: 0,
     borderRadius: radius.childTile,

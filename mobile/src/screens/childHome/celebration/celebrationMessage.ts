@@ -103,9 +103,9 @@ export function buildCelebrationMessage(
   const [badge, ...otherBadges] = badges;
   if (!badge) throw new Error('celebration has no finished day, goal, badge or earning');
   return {
-    title: `New badge: ${BADGE_NAMES[badge.id]}`,
+    title: 'New badge!',
     amount: 0,
-    subtitle: describeBadge(badge, currency),
+    subtitle: `${BADGE_NAMES[badge.id]} · ${describeBadge(badge, currency)}`,
     featuredBadgeId: badge.id,
     lines: listBadgeLines(otherBadges),
   };

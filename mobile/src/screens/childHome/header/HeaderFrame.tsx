@@ -6,6 +6,7 @@ import { Text } from '../../../components/display/Text';
 import { createStyles } from '../../../theme/createStyles';
 import { useIsTablet } from '../../../theme/useIsTablet';
 import { useChildHome } from '../ChildHomeProvider';
+import { useHasSidebar } from '../layout/useGridLayout';
 import { ExitButton } from './ExitButton';
 import { TeenBackground } from './TeenBackground';
 
@@ -23,22 +24,23 @@ export function HeaderFrame({ leading, title, mascot, children }: HeaderFramePro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
+  const hasSidebar = useHasSidebar();
   const isTeen = useChildHome().displayMode === 'teen';
 
   return (
     <View>
       <View style={styles.overscrollBackground} />
-      <View style={[styles.frame, { paddingTop: insets.top }]}>
+      <View style={[styles.frame, isTablet && !hasSidebar && styles.wideFrame, { paddingTop: insets.top }]}>
         {isTeen ? <TeenBackground /> : <SceneBackground />}
         <View style={styles.titleRow}>
           {leading}
           <Text
             role="heading"
-            variant={isTeen ? 'button' : 'sheetTitle'}
+            variant="sheetTitle"
             color="onScene"
             numberOfLines={2}
             maxFontSizeMultiplier={1.3}
-            style={styles.title}
+            style={[styles.title, isTeen && styles.teenTitle]}
           >
             {title}
           </Text>
@@ -53,7 +55,7 @@ export function HeaderFrame({ leading, title, mascot, children }: HeaderFramePro
   );
 }
 
-const useStyles = createStyles(({ gradient, radius, spacing }) => ({
+const useStyles = createStyles(({ gradient, radius, spacing, textStyles }) => ({
   overscrollBackground: {
     position: 'absolute',
     top: -OVERSCROLL_HEIGHT,
@@ -67,6 +69,7 @@ const useStyles = createStyles(({ gradient, radius, spacing }) => ({
     backgroundColor: gradient[0],
     overflow: 'hidden',
   },
+  wideFrame: { paddingHorizontal: spacing.sm },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -75,6 +78,7 @@ const useStyles = createStyles(({ gradient, radius, spacing }) => ({
     paddingTop: spacing.md,
   },
   title: { flex: 1 },
+  teenTitle: { fontFamily: textStyles.label.fontFamily },
   body: { flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.md },
   tabletBody: { minHeight: 200, paddingTop: spacing.sm },
   content: {

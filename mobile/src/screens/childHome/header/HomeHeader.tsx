@@ -72,12 +72,12 @@ const useStyles = createStyles(({ colors, gradient, radius, spacing }) => ({
   avatarBorder: { borderWidth: 2, borderColor: colors.onScene, borderRadius: radius.full },
   // The minimum height keeps the grid still while the figures load.
   figures: { justifyContent: 'center', gap: spacing.xs, minHeight: 104 },
-  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginRight: -spacing.md },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 5,
     borderRadius: radius.full,
     backgroundColor: gradient[0],

@@ -28,7 +28,14 @@ export function TabHeader({ title, summary }: TabHeaderProps) {
   }
 
   return (
-    <HeaderFrame title={title} mascot={<AnimatedMascot pose="cheer" size={80} />}>
+    <HeaderFrame
+      title={title}
+      mascot={
+        <View style={styles.mascot}>
+          <AnimatedMascot pose="cheer" size={80} />
+        </View>
+      }
+    >
       <View style={styles.summary}>{summary && <HeaderSummary {...summary} />}</View>
     </HeaderFrame>
   );
@@ -42,5 +49,6 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.xl,
   },
-  summary: { justifyContent: 'center', minHeight: 64 },
+  summary: { flexGrow: 1, justifyContent: 'center', minHeight: 34 },
+  mascot: { marginTop: spacing.sm },
 }));

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Coin } from '../../../components/display/Coin';
 import { NoticeBanner } from '../../../components/feedback/NoticeBanner';
 import { formatCredits, getCurrencyUnit } from '../../../domain/currency';
@@ -16,7 +17,7 @@ export function StoreScreen() {
   const { child, currency, displayMode } = useChildHome();
   const hasSidebar = useHasSidebar();
   const { data: balance } = useBalance(child.id);
-  const query = useRewardItems(child.id);
+  const query = useRewardItems(child.id, { isSubscribed: useIsFocused() });
   const reservedAmount = balance ? balance.current - balance.spendable : 0;
   const summary = balance && {
     icon: <Coin size={32} />,

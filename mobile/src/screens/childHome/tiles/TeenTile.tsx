@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
+import { Coin } from '../../../components/display/Coin';
 import { Icon } from '../../../components/display/Icon';
 import { IconTile } from '../../../components/display/IconTile';
 import { ProgressBar } from '../../../components/display/ProgressBar';
@@ -31,9 +32,12 @@ export function TeenTile(props: TileLayoutProps) {
       >
         <IconTile icon={icon} size={40} isGreyed={!isAvailable} />
         <TeenTileTexts {...props} />
-        <Text variant="label" color={isAvailable ? 'text' : 'textSecondary'} maxFontSizeMultiplier={1.3}>
-          {formatNumber(amount)}
-        </Text>
+        <View style={styles.amount}>
+          <Coin size={14} />
+          <Text variant="label" color={isAvailable ? 'text' : 'textSecondary'} maxFontSizeMultiplier={1.3}>
+            {formatNumber(amount)}
+          </Text>
+        </View>
         {actionLabel === undefined ? (
           <Icon size={26} {...STATE_ICONS[appearance]} />
         ) : (
@@ -88,6 +92,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
+  amount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   texts: { flex: 1 },
   progress: { marginTop: spacing.xs },
 }));
