@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+import { buildProblem } from '../../../testing/mockApi';
+import { renderSettings } from '../../../testing/renderSettings';
+import { fillFields, pressButton } from '../../../testing/userActions';
+
+async function submitDeletion(): Promise<void> {
+  await pressButton('Delete family');
+  await fillFields({ 'Your password': 'correct horse' });
+  await pressButton('Delete everything');
+}
+
+it('returns to Family setup once the family is deleted', async () => {
+  const { api, family } = await renderSettings();
+  api.handleRoute('POST /auth/verify', () => ({ status: 204 }));
+  api.handleRoute(`DELETE /families/${family.id}`, () => ({ status: 204 }));
+
+  await submitDeletion();
+
+  expect(await screen.findByRole('heading', { name: 'Set up your family' })).toBeOnTheScreen();
+});
+
+it('deletes nothing when the password is wrong', async () => {
+  const { api, family } = await renderSettings();
+  const handleDeletion = jest.fn(() => ({ status: 204 }));
+  api.handleRoute('POST /auth/verify', () => buildProblem(401, 'invalid_credentials'));
+  api.handleRoute(`DELETE /families/${family.id}`, handleDeletion);
+
+  await submitDeletion();
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Wrong password');
+  expect(handleDeletion).not.toHaveBeenCalled();
+});

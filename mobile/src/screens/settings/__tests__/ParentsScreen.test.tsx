@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+import { buildMember } from '../../../testing/builders';
+import { renderSettings } from '../../../testing/renderSettings';
+import { pressButton } from '../../../testing/userActions';
+
+const coparent = buildMember({ displayName: 'Jo' });
+
+it('shows the email of a parent who has no name', async () => {
+  await renderSettings({ members: [buildMember({ displayName: '', email: 'sam@example.com' })] });
+
+  await pressButton('Parents');
+
+  expect(await screen.findByText('sam@example.com')).toBeOnTheScreen();
+});
+
+it('removes another parent', async () => {
+  const { api, family } = await renderSettings({ members: [coparent] });
+  api.handleRoute(`DELETE /families/${family.id}/members/${coparent.uid}`, () => ({ status: 204 }));
+
+  await pressButton('Parents');
+  await pressButton('Remove Jo');
+  await pressButton('Remove parent');
+
+  expect(await screen.findByText('Jo was removed')).toBeOnTheScreen();
+});
+
+it('returns to Family setup after leaving', async () => {
+  const { api, family, parent } = await renderSettings({ members: [coparent] });
+  api.handleRoute(`DELETE /families/${family.id}/members/${parent.uid}`, () => ({ status: 204 }));
+
+  await pressButton('Parents');
+  await pressButton('Leave family');
+  await pressButton('Yes, leave');
+
+  expect(await screen.findByRole('heading', { name: 'Set up your family' })).toBeOnTheScreen();
+});
+
+it('warns before leaving that an unsynced change would be lost', async () => {
+  const { user, setConnected } = await renderSettings({
+    members: [coparent],
+    family: { kioskEnabled: true },
+  });
+  setConnected(false);
+  await user.press(screen.getByRole('switch', { name: 'Kiosk mode' }));
+
+  await pressButton('Parents');
+  await pressButton('Leave family');
+
+  expect(await screen.findByText(/^1 change hasn't synced yet.*will be lost/)).toBeOnTheScreen();
+});
+
+it('tells the only parent why they cannot leave', async () => {
+  await renderSettings();
+
+  await pressButton('Parents');
+
+  expect(await screen.findByRole('button', { name: /once another parent has joined/ })).toBeDisabled();
+});
