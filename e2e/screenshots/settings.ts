@@ -6,6 +6,7 @@ import { buildChild, buildFamily } from '../../mobile/src/testing/builders';
 import { openSettings } from '../support/account';
 import { captureScreen } from '../support/capture';
 import { fillFields, pressButton, selectOption } from '../support/controls';
+import { closeSheet } from '../support/dashboard';
 import { goOffline } from '../support/device';
 import { test } from '../support/fixtures';
 
@@ -18,11 +19,6 @@ function buildLondonFamily(): Partial<FamilySeed> {
     members: [buildOwner(), buildCoparent()],
     children: [buildChild(), buildChild({ name: 'Leo' })],
   };
-}
-
-async function closeSheet(page: Page): Promise<void> {
-  await pressButton(page, /^(Close|Cancel)$/);
-  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 async function captureSheet(page: Page, buttonName: RegExp, name: string): Promise<void> {
@@ -46,7 +42,7 @@ test('settings sheets', async ({ openApp }) => {
   await captureSheet(page, /^Delete family/, 'settings-delete-family');
 
   await pressButton(page, /^Time zone/);
-  await fillFields(page, { 'Search for a city or country': 'Atlantis' });
+  await page.getByRole('searchbox').fill('Hogsmeade');
   await captureScreen(page, 'settings-time-zone-empty');
   await closeSheet(page);
 

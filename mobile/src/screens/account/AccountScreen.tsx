@@ -6,7 +6,7 @@ import { Page } from '../../components/layout/Page';
 import { PageHeader } from '../../components/layout/PageHeader';
 import { RowCard } from '../../components/layout/RowCard';
 import type { ParentScreenProps } from '../../navigation/types';
-import { useRefreshParent, useSession } from '../../queries/account';
+import { useParent, useRefreshParent } from '../../queries/account';
 import { useMembers } from '../../queries/family';
 import { createStyles } from '../../theme/createStyles';
 import { DeleteFamilySheet } from '../settings/DeleteFamilySheet';
@@ -15,21 +15,21 @@ import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { DisplayNameSheet } from './DisplayNameSheet';
 import { ParentAvatar } from './ParentAvatar';
+import { getParentName } from './parentName';
 
 export function AccountScreen({ navigation }: ParentScreenProps<'Account'>) {
   const styles = useStyles();
-  const { parent } = useSession();
+  const parent = useParent();
   const isOnlyParent = useMembers().length === 1;
   const { mutate: refreshParent } = useRefreshParent();
 
   // Sync does not carry the account. Offline, the stored one is shown.
   useEffect(() => refreshParent(), [refreshParent]);
 
-  if (!parent) return null;
   return (
     <Page header={<PageHeader title="Account" onBack={() => navigation.goBack()} />}>
       <View style={styles.identity}>
-        <ParentAvatar name={parent.displayName || parent.email} size={80} />
+        <ParentAvatar name={getParentName(parent)} size={80} />
         <Text variant="cardTitle" align="center" style={styles.email}>
           {parent.email}
         </Text>

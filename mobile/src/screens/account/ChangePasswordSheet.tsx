@@ -26,7 +26,6 @@ export function ChangePasswordSheet({ onClose }: SettingsSheetProps) {
     fieldErrors: { wrong_password: { name: 'currentPassword' } },
     onSubmit: async (request) => {
       await changePassword.mutateAsync(request);
-      onClose();
       showSnackbar({ message: 'Password changed' });
     },
   });

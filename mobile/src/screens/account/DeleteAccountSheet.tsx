@@ -1,12 +1,12 @@
-import { useDeleteAccount, useSession } from '../../queries/account';
+import { useDeleteAccount, useParent } from '../../queries/account';
 import type { SettingsSheetProps } from '../settings/SettingsRow';
 import { DeletionSheet } from './DeletionSheet';
 import { UnsyncedChangesWarning } from './UnsyncedChangesWarning';
 
 export function DeleteAccountSheet({ onClose }: SettingsSheetProps) {
-  const { parent } = useSession();
+  const parent = useParent();
   const deleteAccount = useDeleteAccount();
-  const effect = parent?.familyId
+  const effect = parent.familyId
     ? 'The family and its history stay with the other parents.'
     : 'Your email and password are removed from the server.';
 

@@ -11,7 +11,7 @@ interface DeletionSheetProps {
   confirmLabel: string;
   onDelete: (password: string) => Promise<unknown>;
   onClose: () => void;
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 /** Confirms a permanent deletion with the account password. The return key does not confirm it. */

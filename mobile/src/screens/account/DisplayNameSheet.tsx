@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { MAX_TEXT_LENGTH } from '../../domain/limits';
 import { createOptionalTextSchema } from '../../domain/validation';
-import { useSession, useSetDisplayName } from '../../queries/account';
+import { useParent, useSetDisplayName } from '../../queries/account';
 import { useRequestForm } from '../auth/useRequestForm';
 import { FormSheet } from '../settings/FormSheet';
 import type { SettingsSheetProps } from '../settings/SettingsRow';
@@ -10,12 +10,12 @@ import type { SettingsSheetProps } from '../settings/SettingsRow';
 const displayNameSchema = z.object({ displayName: createOptionalTextSchema(MAX_TEXT_LENGTH.displayName) });
 
 export function DisplayNameSheet({ onClose }: SettingsSheetProps) {
-  const { parent } = useSession();
+  const parent = useParent();
   const setDisplayName = useSetDisplayName();
   const form = useRequestForm({
     schema: displayNameSchema,
-    defaultValues: { displayName: parent?.displayName ?? '' },
-    onSubmit: ({ displayName }) => setDisplayName.mutateAsync(displayName).then(onClose),
+    defaultValues: { displayName: parent.displayName },
+    onSubmit: ({ displayName }) => setDisplayName.mutateAsync(displayName),
   });
 
   return (

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useParentNavigation } from '../../navigation/types';
-import { useRefreshParent, useSession } from '../../queries/account';
+import { useParent, useRefreshParent } from '../../queries/account';
 import { useDeviceSettings, useUpdateDeviceSettings } from '../../queries/deviceSettings';
 import { useCurrentMinute } from '../../queries/time';
 import { OfferCard } from '../settings/OfferCard';
@@ -10,14 +10,14 @@ const MIN_ACCOUNT_AGE_MS = 24 * 60 * 60 * 1000;
 /** Offers a recovery code to an account that is over a day old and has none. */
 export function RecoveryCodeOffer() {
   const navigation = useParentNavigation();
-  const { parent } = useSession();
+  const parent = useParent();
   const { isRecoveryOfferDismissed } = useDeviceSettings();
   const updateDeviceSettings = useUpdateDeviceSettings();
   const { mutate: refreshParent } = useRefreshParent();
   const now = useCurrentMinute();
 
   const isDue =
-    parent?.hasRecoveryCode === false &&
+    !parent.hasRecoveryCode &&
     !isRecoveryOfferDismissed &&
     now - Date.parse(parent.createdAt) >= MIN_ACCOUNT_AGE_MS;
 

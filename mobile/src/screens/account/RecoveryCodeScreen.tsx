@@ -4,7 +4,7 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { Page } from '../../components/layout/Page';
 import { PageHeader } from '../../components/layout/PageHeader';
 import type { ParentScreenProps } from '../../navigation/types';
-import { useCreateRecoveryCode, useSession } from '../../queries/account';
+import { useCreateRecoveryCode, useParent } from '../../queries/account';
 import { CURRENT_PASSWORD_INPUT_PROPS } from '../auth/credentialInputProps';
 import { SubmitButton } from '../auth/SubmitButton';
 import { CopyableCode } from '../settings/CopyableCode';
@@ -12,7 +12,7 @@ import { InfoCard } from '../settings/InfoCard';
 import { usePasswordForm } from './usePasswordForm';
 
 export function RecoveryCodeScreen({ navigation }: ParentScreenProps<'RecoveryCode'>) {
-  const { parent } = useSession();
+  const parent = useParent();
   const { data: recoveryCode, mutateAsync: createRecoveryCode } = useCreateRecoveryCode();
   const form = usePasswordForm(createRecoveryCode);
   const header = <PageHeader title="Recovery code" onBack={() => navigation.goBack()} />;
@@ -55,7 +55,7 @@ export function RecoveryCodeScreen({ navigation }: ParentScreenProps<'RecoveryCo
           onSubmitEditing={form.submitForm}
         />
       </InfoCard>
-      {parent?.hasRecoveryCode && (
+      {parent.hasRecoveryCode && (
         <NoticeBanner
           tone="warning"
           icon="swap-horizontal"

@@ -21,7 +21,7 @@ export function useRequestForm<Values extends FieldValues>({
   onSubmit,
 }: RequestFormOptions<Values>) {
   const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
 
   async function sendValues(values: Values): Promise<void> {
     Keyboard.dismiss();
@@ -38,5 +38,5 @@ export function useRequestForm<Values extends FieldValues>({
     if (!isSubmitting) void form.handleSubmit(sendValues)();
   }
 
-  return { ...form, formError: errors.root?.message, isDirty, isSubmitting, submitForm };
+  return { ...form, formError: errors.root?.message, isDirty, isSubmitting, isSubmitSuccessful, submitForm };
 }

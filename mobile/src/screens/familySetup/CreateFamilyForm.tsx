@@ -53,7 +53,7 @@ export function CreateFamilyForm({ themeName, onThemeChange }: CreateFamilyFormP
         control={form.control}
         name="name"
         label="Family name"
-        placeholder="The Parkers"
+        placeholder="e.g. The Parkers"
         autoCapitalize="words"
         returnKeyType="done"
       />

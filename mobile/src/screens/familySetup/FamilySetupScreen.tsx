@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { Text } from '../../components/display/Text';
+import { useRefreshParent } from '../../queries/account';
 import { DEFAULT_THEME_NAME } from '../../theme/buildTheme';
 import { createStyles } from '../../theme/createStyles';
 import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
@@ -25,6 +26,10 @@ export function FamilySetupScreen() {
   const { colorScheme } = useTheme();
   const [mode, setMode] = useState<Mode>('create');
   const [themeName, setThemeName] = useState(DEFAULT_THEME_NAME);
+  const { mutate: refreshParent } = useRefreshParent();
+
+  // The parent may have a family by now, from another device or from a request whose response was lost.
+  useEffect(() => refreshParent(), [refreshParent]);
 
   return (
     <ThemeProvider name={themeName} colorScheme={colorScheme}>

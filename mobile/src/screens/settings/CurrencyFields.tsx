@@ -59,7 +59,7 @@ export function CurrencyFields() {
             control={control}
             name="currencyName"
             label="Currency name"
-            placeholder={EXAMPLE_NAME}
+            placeholder={`e.g. ${EXAMPLE_NAME}`}
             autoCapitalize="none"
             {...buildNextFieldProps(() => setFocus('currencySingular'))}
           />

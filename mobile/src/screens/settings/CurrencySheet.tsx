@@ -12,7 +12,7 @@ export function CurrencySheet({ onClose }: SettingsSheetProps) {
   const form = useRequestForm({
     schema: currencySchema,
     defaultValues: { currencyName, currencySingular: currencySingular ?? '' },
-    onSubmit: (values) => updateFamily.mutateAsync(buildCurrency(values)).then(onClose),
+    onSubmit: (values) => updateFamily.mutateAsync(buildCurrency(values)),
   });
 
   return (

@@ -3,6 +3,7 @@ import { RowCard } from '../../components/layout/RowCard';
 import { formatNumber } from '../../domain/currency';
 import { useParentNavigation } from '../../navigation/types';
 import { useFailedChanges } from '../../queries/sync';
+import { ExportRow } from '../export/ExportRow';
 import { SettingsRow } from './SettingsRow';
 
 export function DataCard() {
@@ -20,6 +21,7 @@ export function DataCard() {
         }
         onPress={() => navigation.navigate('SyncStatus')}
       />
+      <ExportRow />
       <SettingsRow
         icon="shield-checkmark"
         hue="violet"

@@ -1,6 +1,8 @@
+import { RowCard } from '../../components/layout/RowCard';
 import { useDeleteFamily } from '../../queries/account';
 import { useFamily } from '../../queries/family';
 import { DeletionSheet } from '../account/DeletionSheet';
+import { ExportRow } from '../export/ExportRow';
 import type { SettingsSheetProps } from './SettingsRow';
 
 export function DeleteFamilySheet({ onClose }: SettingsSheetProps) {
@@ -10,10 +12,14 @@ export function DeleteFamilySheet({ onClose }: SettingsSheetProps) {
   return (
     <DeletionSheet
       title={`Delete ${name}?`}
-      message="Children's profiles, tasks, rewards and history are erased for every parent. This can't be undone, so you may want to export a copy first."
+      message="Profiles, tasks, rewards and history are erased for everyone, for good. Want a copy first?"
       confirmLabel="Delete everything"
       onDelete={deleteFamily.mutateAsync}
       onClose={onClose}
-    />
+    >
+      <RowCard>
+        <ExportRow />
+      </RowCard>
+    </DeletionSheet>
   );
 }

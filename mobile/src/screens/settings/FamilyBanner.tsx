@@ -17,7 +17,7 @@ export function FamilyBanner() {
     <View style={styles.banner}>
       <SceneBackground />
       <View style={styles.texts}>
-        <Text variant="sheetTitle" color="onScene">
+        <Text variant="sheetTitle" color="onScene" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="footnote" color="onScene">

@@ -11,7 +11,7 @@ export function FamilyNameSheet({ onClose }: SettingsSheetProps) {
   const form = useRequestForm({
     schema: familyNameSchema,
     defaultValues: { name },
-    onSubmit: (fields) => updateFamily.mutateAsync(fields).then(onClose),
+    onSubmit: (fields) => updateFamily.mutateAsync(fields),
   });
 
   return (

@@ -1,22 +1,29 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Sheet } from '../../components/sheets/Sheet';
+import { useSheetControls } from '../../components/sheets/SheetContext';
 import { SubmitButton, type SubmittableForm } from '../auth/SubmitButton';
 
 interface FormSheetProps {
   title: string;
   subtitle?: string;
-  form: SubmittableForm & { isDirty: boolean };
+  form: SubmittableForm & { isDirty: boolean; isSubmitSuccessful: boolean };
   onClose: () => void;
   children: ReactNode;
 }
 
-/** A sheet for a `useRequestForm`, which asks before it discards what was typed. */
+/** A sheet for a `useRequestForm`. It asks before it discards what was typed, and closes after a save. */
 export function FormSheet({ form, ...sheetProps }: FormSheetProps) {
-  return (
-    <Sheet
-      {...sheetProps}
-      hasUnsavedChanges={form.isDirty}
-      footer={<SubmitButton label="Save" form={form} />}
-    />
-  );
+  return <Sheet {...sheetProps} hasUnsavedChanges={form.isDirty} footer={<SaveButton form={form} />} />;
+}
+
+function SaveButton({ form }: Pick<FormSheetProps, 'form'>) {
+  const { isSubmitting, isSubmitSuccessful } = form;
+  const closeSheet = useEffectEvent(useSheetControls().closeSheet);
+
+  useEffect(() => {
+    if (isSubmitSuccessful) closeSheet();
+  }, [isSubmitSuccessful]);
+
+  // The button stays busy while the sheet slides out, so that a second press cannot save again.
+  return <SubmitButton label="Save" form={{ ...form, isSubmitting: isSubmitting || isSubmitSuccessful }} />;
 }

@@ -16,7 +16,6 @@ export function ParentPinSheet({ onClose }: SettingsSheetProps) {
     defaultValues: EMPTY_PARENT_PIN,
     onSubmit: async ({ pin }) => {
       await updateFamily.mutateAsync(await hashParentPin(pin));
-      onClose();
       showSnackbar({ message: 'Parent PIN changed' });
     },
   });

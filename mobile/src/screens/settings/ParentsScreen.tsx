@@ -8,9 +8,10 @@ import { PageHeader } from '../../components/layout/PageHeader';
 import { RowCard } from '../../components/layout/RowCard';
 import type { Member } from '../../domain/entities';
 import type { ParentScreenProps } from '../../navigation/types';
-import { useSession } from '../../queries/account';
+import { useParent } from '../../queries/account';
 import { useMembers } from '../../queries/family';
 import { ParentAvatar } from '../account/ParentAvatar';
+import { getParentName } from '../account/parentName';
 import { InviteCodeSheet } from './InviteCodeSheet';
 import { LeaveFamilySheet } from './LeaveFamilySheet';
 import { RemoveParentSheet } from './RemoveParentSheet';
@@ -61,16 +62,16 @@ export function ParentsScreen({ navigation }: ParentScreenProps<'Parents'>) {
 }
 
 function MemberRow({ member, onRemove }: { member: Member; onRemove: () => void }) {
-  const { parent } = useSession();
-  const name = member.displayName || member.email;
+  const parent = useParent();
+  const name = getParentName(member);
 
   return (
     <ListRow
       title={name}
-      subtitle={member.displayName ? member.email : undefined}
+      subtitle={member.email}
       leading={<ParentAvatar name={name} size={44} />}
       trailing={
-        member.uid === parent?.uid ? (
+        member.uid === parent.uid ? (
           <StatusPill label="You" tone="neutral" />
         ) : (
           <PillButton

@@ -22,6 +22,7 @@ const SECTIONS: InfoCardProps[] = [
       'For each parent: an email address, a name if you give one, and one-way scrambled forms of the password and recovery code.',
       'For each child: the name that you type, a birth year, an avatar, a scrambled PIN, and their goal, badges and pauses.',
       'For the family: its settings, tasks, rewards and house rules, and a history of who earned or spent what, when, and on which device.',
+      'To stop password guessing, it counts recent tries from each internet address. Its logs hold no names or emails.',
     ],
   },
   {
@@ -39,7 +40,7 @@ const SECTIONS: InfoCardProps[] = [
     title: 'You stay in control',
     paragraphs: [
       'You can export the history from Settings at any time.',
-      'Deleting the family removes it from the server at once, and from each device when it next connects.',
+      'Deleting the family removes it from the server at once, and from each device when it next syncs. Server backups keep it until they expire.',
       "Deleting your account removes your email, name and password. The entries that you made stay in the family's history, without your name.",
     ],
   },

@@ -4,11 +4,12 @@ import type { Member } from '../../domain/entities';
 import { useRemoveParent } from '../../queries/account';
 import { describeError } from '../../queries/errors';
 import { ParentAvatar } from '../account/ParentAvatar';
+import { getParentName } from '../account/parentName';
 
 export function RemoveParentSheet({ member, onClose }: { member: Member; onClose: () => void }) {
   const { mutate: removeParent, isPending, error } = useRemoveParent();
   const { showSnackbar } = useSnackbar();
-  const name = member.displayName || member.email;
+  const name = getParentName(member);
 
   function handleRemoved(): void {
     onClose();

@@ -5,7 +5,7 @@ import { PageHeader } from '../../components/layout/PageHeader';
 import { RowCard } from '../../components/layout/RowCard';
 import { SectionHeading } from '../../components/layout/SectionHeading';
 import { useParentNavigation } from '../../navigation/types';
-import { useSession } from '../../queries/account';
+import { useParent } from '../../queries/account';
 import { SignOutSheet } from '../account/SignOutSheet';
 import { DataCard } from './DataCard';
 import { DeleteFamilySheet } from './DeleteFamilySheet';
@@ -17,7 +17,7 @@ import { SettingsRow, SheetRow } from './SettingsRow';
 
 export function SettingsScreen() {
   const navigation = useParentNavigation();
-  const { parent } = useSession();
+  const parent = useParent();
 
   return (
     <Page header={<PageHeader title="Settings" />}>
@@ -39,7 +39,7 @@ export function SettingsScreen() {
           icon="person"
           hue="pink"
           title="Account"
-          subtitle={parent?.email}
+          subtitle={parent.email}
           onPress={() => navigation.navigate('Account')}
         />
         <SheetRow icon="log-out" hue="orange" title="Sign out" sheet={SignOutSheet} />

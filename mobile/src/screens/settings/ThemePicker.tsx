@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Mascot } from '../../components/art/Mascot';
 import { SceneBackground } from '../../components/art/SceneBackground';
 import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/display/Icon';
@@ -34,7 +35,14 @@ export function ThemePicker({ value, onChange }: ThemePickerProps) {
                 <View style={styles.scene}>
                   <SceneBackground themeName={themeName} />
                 </View>
-                {isSelected && <Icon name="checkmark-circle" size={22} color="onScene" />}
+                {isSelected && (
+                  <>
+                    <Icon name="checkmark-circle" size={22} color="onScene" />
+                    <View style={styles.mascot}>
+                      <Mascot pose="cheer" size={40} />
+                    </View>
+                  </>
+                )}
               </View>
             </View>
             <Text
@@ -60,5 +68,6 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   selectedRing: { borderColor: colors.primary },
   preview: { aspectRatio: 1.4, padding: spacing.xs, borderRadius: radius.control, overflow: 'hidden' },
   // A scene's details are on its right, so the preview shows that part enlarged.
-  scene: { position: 'absolute', right: 0, bottom: 0, width: '170%', height: '125%' },
+  scene: { position: 'absolute', right: 0, bottom: 0, width: '150%', height: '106%' },
+  mascot: { position: 'absolute', right: '12%', bottom: 2 },
 }));

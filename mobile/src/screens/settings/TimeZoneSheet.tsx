@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { OptionRow } from '../../components/controls/OptionRow';
-import { Icon } from '../../components/display/Icon';
 import { Text } from '../../components/display/Text';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { InputBox } from '../../components/forms/InputBox';
+import { SearchField } from '../../components/forms/SearchField';
 import { Divider } from '../../components/layout/Divider';
-import { Sheet } from '../../components/sheets/Sheet';
+import { SheetContent } from '../../components/sheets/SheetContent';
+import { useSheetControls } from '../../components/sheets/SheetContext';
+import { SheetFrame } from '../../components/sheets/SheetFrame';
 import { formatTimestamp } from '../../domain/calendar';
 import { formatTime } from '../../domain/dateText';
 import { useUpdateDeviceSettings } from '../../queries/deviceSettings';
@@ -27,8 +28,17 @@ interface TimeZoneSheetProps {
   onClose: () => void;
 }
 
-export function TimeZoneSheet({ timeZone, onSelect, onClose }: TimeZoneSheetProps) {
+export function TimeZoneSheet({ onClose, ...listProps }: TimeZoneSheetProps) {
+  return (
+    <SheetFrame onClose={onClose}>
+      <TimeZoneList {...listProps} />
+    </SheetFrame>
+  );
+}
+
+function TimeZoneList({ timeZone, onSelect }: Omit<TimeZoneSheetProps, 'onClose'>) {
   const styles = useStyles();
+  const { closeSheet } = useSheetControls();
   const [query, setQuery] = useState('');
   const deviceTimeZone = useDeviceTimeZone();
   const updateDeviceSettings = useUpdateDeviceSettings();
@@ -39,7 +49,7 @@ export function TimeZoneSheet({ timeZone, onSelect, onClose }: TimeZoneSheetProp
     // A parent who chose a zone is not then offered the phone's.
     updateDeviceSettings.mutate({ acknowledgedTimeZone: deviceTimeZone });
     onSelect(zone);
-    onClose();
+    closeSheet();
   }
 
   // Support is checked per row, so that only the rendered rows pay for it.
@@ -59,22 +69,11 @@ export function TimeZoneSheet({ timeZone, onSelect, onClose }: TimeZoneSheetProp
     ) : null;
 
   return (
-    <Sheet
+    <SheetContent
       title="Time zone"
       subtitle="Daily tasks start again at midnight here"
       isScrollable={false}
-      onClose={onClose}
-      toolbar={
-        <InputBox
-          aria-label="Search for a city or country"
-          placeholder="Search for a city or country"
-          leading={<Icon name="search" color="textSecondary" />}
-          autoCorrect={false}
-          returnKeyType="search"
-          value={query}
-          onChangeText={setQuery}
-        />
-      }
+      toolbar={<SearchField label="Search for a city or country" value={query} onChangeText={setQuery} />}
     >
       <FlatList
         data={zones}
@@ -95,7 +94,7 @@ export function TimeZoneSheet({ timeZone, onSelect, onClose }: TimeZoneSheetProp
         style={styles.list}
         contentContainerStyle={styles.listContent}
       />
-    </Sheet>
+    </SheetContent>
   );
 }
 

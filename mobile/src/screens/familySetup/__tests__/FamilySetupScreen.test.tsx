@@ -37,7 +37,7 @@ async function renderFamilySetup(deviceTimeZone = 'Europe/London') {
     return app.readDatabase(findFamily);
   }
 
-  return { ...app, createFamily };
+  return { ...app, admitParent, createFamily };
 }
 
 describe('creating a family', () => {
@@ -130,6 +130,15 @@ describe('joining a family', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent("That code doesn't match a family");
   });
+});
+
+it('is skipped after a restart if the parent has gained a family meanwhile', async () => {
+  const { admitParent, restartApp } = await renderFamilySetup();
+  admitParent(buildFamily());
+
+  await restartApp();
+
+  expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeSelected();
 });
 
 describe('a parent without a family', () => {

@@ -9,6 +9,15 @@ async function submitDeletion(): Promise<void> {
   await pressButton('Delete everything');
 }
 
+it('offers the export first', async () => {
+  await renderSettings();
+
+  await pressButton('Delete family');
+
+  // One row is that of the Settings screen, behind the sheet.
+  expect(screen.getAllByRole('button', { name: 'Export history' })).toHaveLength(2);
+});
+
 it('returns to Family setup once the family is deleted', async () => {
   const { api, family } = await renderSettings();
   api.handleRoute('POST /auth/verify', () => ({ status: 204 }));
