@@ -26,8 +26,8 @@ export async function createRuntime(services: RuntimeServices) {
 
   // Child mode belongs to a family. Without one, the device has only the sign-in screen to protect.
   if (session.store.getState().parent === null) await childMode.saveState(null);
-  session.store.subscribe(({ parent }) => {
-    if (parent === null) void childMode.saveState(null);
+  session.store.subscribe(({ parent }, previousState) => {
+    if (parent?.familyId !== previousState.parent?.familyId) void childMode.saveState(null);
   });
 
   return { apiUrl: services.apiUrl, database, session, syncLoop, childMode, pinLockout, deviceSettings };

@@ -23,7 +23,6 @@ export function buildTheme(name: ThemeName, colorScheme: ColorScheme) {
       ...NEUTRAL_COLORS[colorScheme],
       ...STATUS_COLORS[colorScheme],
       ...THEME_COLORS[name][colorScheme],
-      onCoin: COIN_COLORS.text,
       onScene: SCENE_COLORS.text,
       sceneControl: SCENE_COLORS.control,
     },

@@ -10,10 +10,14 @@ import { SCENE_VIEW_BOX, SCENES } from './scenes';
 interface SceneBackgroundProps {
   /** Defaults to the current theme. */
   themeName?: ThemeName;
+  maxSceneHeight?: number;
 }
 
 /** Fills its parent with the theme's gradient, and draws the theme's scene along the bottom edge. */
-export const SceneBackground = memo(function SceneBackground({ themeName }: SceneBackgroundProps) {
+export const SceneBackground = memo(function SceneBackground({
+  themeName,
+  maxSceneHeight = 340,
+}: SceneBackgroundProps) {
   const theme = useTheme();
   const name = themeName ?? theme.name;
   const Scene = SCENES[name];
@@ -21,7 +25,7 @@ export const SceneBackground = memo(function SceneBackground({ themeName }: Scen
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
       <LinearGradient colors={THEME_COLORS[name].headerGradient} style={StyleSheet.absoluteFill} />
-      <View style={styles.scene}>
+      <View style={[styles.scene, { maxHeight: maxSceneHeight }]}>
         <Svg width="100%" height="100%" viewBox={SCENE_VIEW_BOX} preserveAspectRatio="xMaxYMax meet">
           <Scene />
         </Svg>
@@ -32,5 +36,5 @@ export const SceneBackground = memo(function SceneBackground({ themeName }: Scen
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'flex-end', overflow: 'hidden', pointerEvents: 'none' },
-  scene: { height: '100%', maxHeight: 340 },
+  scene: { height: '100%' },
 });

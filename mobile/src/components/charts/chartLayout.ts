@@ -2,7 +2,7 @@ export const AXIS_FONT_SIZE = 12;
 /** Keeps the highest axis label and point inside the chart. */
 export const PLOT_TOP = 10;
 
-const MAX_INTERVAL_COUNT = 4;
+const INTERVAL_COUNT = { min: 2, max: 4 };
 const ROUND_MULTIPLIERS = [1, 2, 5];
 /** The mean advance of the axis font, in ems, rounded up. */
 const CHARACTER_WIDTH = 0.62;
@@ -10,10 +10,10 @@ const LABEL_PADDING = 8;
 
 /** Whole, round values from 0 to at least `maxValue`, such as 0, 20, 40, 60. */
 export function listAxisValues(maxValue: number): number[] {
-  const minStep = Math.max(1, maxValue / MAX_INTERVAL_COUNT);
+  const minStep = Math.max(1, maxValue / INTERVAL_COUNT.max);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = magnitude * (ROUND_MULTIPLIERS.find((multiplier) => multiplier * magnitude >= minStep) ?? 10);
-  const intervalCount = Math.max(1, Math.ceil(maxValue / step));
+  const intervalCount = Math.max(INTERVAL_COUNT.min, Math.ceil(maxValue / step));
   return Array.from({ length: intervalCount + 1 }, (_, index) => index * step);
 }
 

@@ -9,9 +9,10 @@ export function useColumnSelection({ getIndex }: ChartLayout) {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   const tapGesture = Gesture.Tap()
+    .withTestId('chart-tap')
     .runOnJS(true)
     .maxDistance(DRAG_ACTIVATION_DISTANCE)
-    .onStart(({ x }) => setSelectedIndex((index) => (index === getIndex(x) ? null : getIndex(x))));
+    .onEnd(({ x }) => setSelectedIndex((index) => (index === getIndex(x) ? null : getIndex(x))));
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)

@@ -18,12 +18,12 @@ export function AnalyticsCards({ analytics: { days, topTasks, topRewards } }: { 
         <RankingCard
           title="Top tasks"
           items={topTasks}
-          emptyMessage={`No tasks done in these ${days.length} days.`}
+          emptyMessage={`No tasks done in the last ${days.length} days.`}
         />
         <RankingCard
           title="Top rewards"
           items={topRewards}
-          emptyMessage={`No rewards redeemed in these ${days.length} days.`}
+          emptyMessage={`No rewards redeemed in the last ${days.length} days.`}
         />
       </View>
     </>

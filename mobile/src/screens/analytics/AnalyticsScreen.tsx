@@ -70,7 +70,7 @@ function NoActivity({ childName, dayCount }: { childName: string | undefined; da
     <EmptyState
       pose="sleep"
       title="No activity yet"
-      message={`${subject} earned or spent anything in these ${dayCount} days. One task starts the charts.`}
+      message={`${subject} earned or spent anything in the last ${dayCount} days. Complete a task to see the charts.`}
     >
       <Button label="Go to Dashboard" onPress={() => navigation.navigate('Tabs', { screen: 'Dashboard' })} />
     </EmptyState>

@@ -9,6 +9,7 @@ import { Sheet } from '../../components/sheets/Sheet';
 import { useSheetControls } from '../../components/sheets/SheetContext';
 import type { Child } from '../../domain/entities';
 import { useAllChildren } from '../../queries/children';
+import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 
 interface ChildFilterProps {
@@ -18,11 +19,12 @@ interface ChildFilterProps {
 }
 
 export function ChildFilterButton(filterProps: ChildFilterProps) {
+  const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = filterProps.selectedChild?.name ?? 'Everyone';
 
   return (
-    <>
+    <View style={styles.filter}>
       <PillButton
         label={label}
         accessibilityLabel={`Filter by child: ${label}`}
@@ -34,7 +36,7 @@ export function ChildFilterButton(filterProps: ChildFilterProps) {
           <ChildOptions {...filterProps} />
         </Sheet>
       )}
-    </>
+    </View>
   );
 }
 
@@ -78,3 +80,8 @@ function ChildOptions({ selectedChild, onChange }: ChildFilterProps) {
     </View>
   );
 }
+
+const useStyles = createStyles(() => ({
+  // A long name is truncated before it can wrap the page's title.
+  filter: { maxWidth: 132 },
+}));

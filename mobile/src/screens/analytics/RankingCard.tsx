@@ -55,7 +55,7 @@ function RankingRow({
       <IconTile icon={icon} size={36} />
       <View aria-hidden style={styles.details}>
         <View style={styles.row}>
-          <Text variant="label" numberOfLines={2} style={styles.title}>
+          <Text variant="label" style={styles.title}>
             {title}
           </Text>
           <Text variant="label">{formatNumber(useCount)}</Text>
@@ -70,5 +70,5 @@ const useStyles = createStyles(({ spacing }) => ({
   list: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1, gap: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));

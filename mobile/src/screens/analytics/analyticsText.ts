@@ -4,17 +4,18 @@ import { formatCredits, formatNumber, type Currency } from '../../domain/currenc
 import { formatDate } from '../../domain/dateText';
 import { formatCount } from '../../domain/text';
 
-/** "3 to 9 January" or "11 December to 9 January". `monthToken` is luxon's. */
-export function formatDateRange({ startDate, endDate }: DateRange, monthToken = 'LLLL'): string {
-  const pattern = `d ${monthToken}`;
+/** "3 to 9 January" or "28 Dec to 3 Jan". */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
   const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
-  return `${formatDate(startDate, isSameMonth ? 'd' : pattern)} to ${formatDate(endDate, pattern)}`;
+  return isSameMonth
+    ? `${formatDate(startDate, 'd')} to ${formatDate(endDate, 'd LLLL')}`
+    : `${formatDate(startDate, 'd LLL')} to ${formatDate(endDate, 'd LLL')}`;
 }
 
 /** "Wed 6 Jan" or "28 Dec to 3 Jan". */
 export function formatPeriod(period: DateRange): string {
   const isOneDay = period.startDate === period.endDate;
-  return isOneDay ? formatDate(period.startDate, 'ccc d LLL') : formatDateRange(period, 'LLL');
+  return isOneDay ? formatDate(period.startDate, 'ccc d LLL') : formatDateRange(period);
 }
 
 /** "Wed" in a chart of one week, otherwise "6 Jan". */

@@ -17,14 +17,16 @@ const HINTS = {
 };
 
 export function ParentPinScreen({ navigation, route }: ChildModeScreenProps<'ParentPin'>) {
+  const { status } = route.params;
   const { gradient } = useTheme();
   const family = useFamily();
   const setChildMode = useSetChildMode();
+  const canGoBack = status === 'kiosk' || status === 'handOver';
 
   return (
     <PinPad
       title="Parent PIN"
-      hint={HINTS[route.params.status]}
+      hint={HINTS[status]}
       profile={{ id: PARENT_PROFILE_ID, hash: family.parentPinHash, salt: family.parentPinSalt }}
       pinLength={PARENT_PIN_LENGTH}
       renderAvatar={(size) => (
@@ -37,7 +39,7 @@ export function ParentPinScreen({ navigation, route }: ChildModeScreenProps<'Par
           onPress={() => navigation.navigate('ForgottenPin')}
         />
       }
-      onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}
+      onBack={canGoBack ? () => navigation.goBack() : undefined}
       onUnlock={() => setChildMode.mutate(null)}
     />
   );

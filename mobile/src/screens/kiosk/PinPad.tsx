@@ -98,7 +98,7 @@ const useStyles = createStyles(({ colors, radius, spacing, textStyles }) => ({
   page: { flexGrow: 1, justifyContent: 'center' },
   layout: {
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },

@@ -9,11 +9,20 @@ import { isPaused } from '../../domain/pauses';
 import { isDayFinished, type DayProgress } from '../../domain/taskItems';
 import { useToday } from '../../queries/time';
 import { createStyles } from '../../theme/createStyles';
+import type { TextVariant } from '../../theme/typography';
 import { RaisedButton } from './RaisedButton';
 
 const AVATAR_SCALE = 0.6;
 const PILL_HEIGHT = 26;
-const MIN_LARGE_NAME_WIDTH = 130;
+
+/** Largest first, each with the card width that one character needs. */
+const NAME_VARIANTS = [
+  { variant: 'screenTitle', characterWidth: 22 },
+  { variant: 'sheetTitle', characterWidth: 15 },
+  { variant: 'amount', characterWidth: 12 },
+] as const;
+/** Shorter names share one size. */
+const MIN_NAME_LENGTH = 8;
 
 interface ProfileCardProps {
   child: Child;
@@ -34,6 +43,12 @@ function describeProgress(
   return { label: `${progress.totalCount - progress.doneCount} to do`, tone: 'primary' };
 }
 
+function selectNameVariant(name: string, cardWidth: number): TextVariant {
+  const wordLength = Math.max(MIN_NAME_LENGTH, ...name.split(/[\s-]/).map((word) => word.length));
+  const match = NAME_VARIANTS.find(({ characterWidth }) => wordLength * characterWidth <= cardWidth);
+  return match?.variant ?? 'smallLabel';
+}
+
 export function ProfileCard({ child, progress, width, onPress }: ProfileCardProps) {
   const styles = useStyles();
   const today = useToday();
@@ -47,7 +62,7 @@ export function ProfileCard({ child, progress, width, onPress }: ProfileCardProp
     >
       <ChildAvatar child={child} size={Math.round(width * AVATAR_SCALE)} />
       <Text
-        variant={width < MIN_LARGE_NAME_WIDTH ? 'amount' : 'sheetTitle'}
+        variant={selectNameVariant(child.name, width)}
         align="center"
         numberOfLines={2}
         style={styles.name}

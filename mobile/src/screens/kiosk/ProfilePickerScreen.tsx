@@ -6,6 +6,7 @@ import { usePageContentStyle } from '../../components/layout/usePageContentStyle
 import type { ChildModeScreenProps } from '../../navigation/types';
 import { useActiveChildren } from '../../queries/children';
 import { createStyles } from '../../theme/createStyles';
+import { useIsTablet } from '../../theme/useIsTablet';
 import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { ProfileGrid } from './ProfileGrid';
 import { ScenePage } from './ScenePage';
@@ -13,6 +14,7 @@ import { ScenePage } from './ScenePage';
 export function ProfilePickerScreen({ navigation }: ChildModeScreenProps<'ProfilePicker'>) {
   const styles = useStyles();
   const contentStyle = usePageContentStyle({ isWide: true });
+  const isTablet = useIsTablet();
   const profiles = useActiveChildren();
 
   return (
@@ -30,7 +32,7 @@ export function ProfilePickerScreen({ navigation }: ChildModeScreenProps<'Profil
       </View>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={contentStyle}>
         <View style={styles.body}>
-          <Text role="heading" variant="display" color="onScene" align="center">
+          <Text role="heading" variant={isTablet ? 'balance' : 'display'} color="onScene" align="center">
             Who's here?
           </Text>
           {profiles.length > 0 ? (

@@ -4,7 +4,7 @@ import { LAYOUT } from '../../theme/metrics';
 const MIN_REGULAR_HEIGHT = 740;
 
 const METRICS = {
-  compact: { keyWidth: 80, keyHeight: 58, keyGap: 12, avatarSize: 56, titleVariant: 'sheetTitle' },
+  compact: { keyWidth: 80, keyHeight: 56, keyGap: 12, avatarSize: 56, titleVariant: 'sheetTitle' },
   regular: { keyWidth: 88, keyHeight: 76, keyGap: 14, avatarSize: 84, titleVariant: 'screenTitle' },
   tablet: { keyWidth: 116, keyHeight: 100, keyGap: 18, avatarSize: 128, titleVariant: 'display' },
 } as const;
