@@ -1,12 +1,10 @@
-import { screen, type userEvent } from '@testing-library/react-native';
+import { pressButton } from './userActions';
 
-type User = ReturnType<typeof userEvent.setup>;
-
-export async function pressDigits(user: User, digits: string): Promise<void> {
-  for (const digit of digits) await user.press(await screen.findByRole('button', { name: digit }));
+export async function pressDigits(digits: string): Promise<void> {
+  for (const digit of digits) await pressButton(digit);
 }
 
-export async function enterParentPin(user: User, pin: string): Promise<void> {
-  await pressDigits(user, pin);
-  await user.press(screen.getByRole('button', { name: 'Confirm' }));
+export async function enterParentPin(pin: string): Promise<void> {
+  await pressDigits(pin);
+  await pressButton('Confirm');
 }

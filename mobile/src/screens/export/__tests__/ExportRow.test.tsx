@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+import { buildChild, buildTransaction } from '../../../testing/builders';
+import { renderSettings } from '../../../testing/renderSettings';
+import { pressButton } from '../../../testing/userActions';
+
+const maya = buildChild();
+const ONE_BONUS = { children: [maya], transactions: [buildTransaction(maya)] };
+
+it('shares the ledger as a dated CSV file', async () => {
+  const { services } = await renderSettings(ONE_BONUS);
+
+  await pressButton(/^Export history/);
+
+  expect(await screen.findByText('File made with 1 entry')).toBeOnTheScreen();
+  expect(services.shareFile).toHaveBeenCalledWith({
+    fileName: 'tallyberry-2027-01-06.csv',
+    mimeType: 'text/csv',
+    contents: expect.stringContaining('2027-01-06,Maya,Bonus,Helped Grandma,5,') as unknown,
+  });
+});
+
+it('shares nothing when the ledger is empty', async () => {
+  const { services } = await renderSettings();
+
+  await pressButton(/^Export history/);
+
+  expect(await screen.findByText(/^Nothing to export yet/)).toBeOnTheScreen();
+  expect(services.shareFile).not.toHaveBeenCalled();
+});
+
+it('is disabled while an export runs', async () => {
+  const { services } = await renderSettings(ONE_BONUS);
+  services.shareFile.mockReturnValue(new Promise(jest.fn()));
+
+  await pressButton(/^Export history/);
+  await screen.findByText('Preparing your file… 100%');
+
+  expect(screen.getByRole('button', { name: /^Export history/ })).toBeDisabled();
+});
+
+it('reports a failure and succeeds on the next try', async () => {
+  const { services } = await renderSettings(ONE_BONUS);
+  services.shareFile.mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressButton(/^Export history/);
+  await screen.findByText(/^The export didn't work/);
+
+  await pressButton(/^Export history/);
+
+  expect(await screen.findByText('File made with 1 entry')).toBeOnTheScreen();
+});
