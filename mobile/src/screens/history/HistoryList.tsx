@@ -45,7 +45,14 @@ function groupByDay(transactions: Transaction[]): DaySection[] {
 }
 
 /** A child's transactions by day, read a page at a time. Pressing one opens the sheet that can undo it. */
-export function HistoryList({ child, audience, header, onReview, ...listProps }: HistoryListProps) {
+export function HistoryList({
+  child,
+  audience,
+  header,
+  onReview,
+  emptyState,
+  ...listProps
+}: HistoryListProps) {
   const styles = useStyles();
   const today = useToday();
   const viewpoint = useViewpoint(child, audience);
