@@ -21,7 +21,7 @@ export interface DayProgress {
 }
 
 /** Matches by task and date instead of by `limitKey`, so that editing the frequency reopens nothing. */
-function listCompletions(task: Task, { child, date }: ChildDay, usages: Usage[]): Usage[] {
+export function listCompletions(task: Task, { child, date }: ChildDay, usages: Usage[]): Usage[] {
   const recurrence = getRecurrence(task);
   const range = getOccurrenceRange(task, date);
   const includesSiblings = isSharedTask(task) && recurrence !== 'unlimited';

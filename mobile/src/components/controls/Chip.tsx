@@ -43,7 +43,7 @@ const useStyles = createStyles(({ colors, radius, touchSize }) => ({
     justifyContent: 'center',
     gap: 3,
     minWidth: touchSize.icon,
-    maxWidth: 240,
+    maxWidth: 220,
     minHeight: touchSize.icon,
     paddingHorizontal: 9,
     borderWidth: 1.5,

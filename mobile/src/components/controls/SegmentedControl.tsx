@@ -3,6 +3,9 @@ import { createStyles } from '../../theme/createStyles';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
 
+/** More segments than this are sized by their labels, so that a long one does not wrap on a narrow phone. */
+const MAX_EQUAL_WIDTH_COUNT = 2;
+
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   options: readonly { value: Value; label: string }[];
@@ -28,7 +31,7 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, options.length <= MAX_EQUAL_WIDTH_COUNT && styles.equalWidth]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
@@ -49,7 +52,8 @@ export function SegmentedControl<Value>({
 
 const useStyles = createStyles(({ colors, radius, shadows, spacing, touchSize }) => ({
   track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.surfaceVariant },
-  segment: { flex: 1, minHeight: touchSize.control, padding: spacing.xs },
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: touchSize.control, padding: spacing.xs },
+  equalWidth: { flexBasis: 0 },
   thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.small },
   selectedThumb: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.thumb },
 }));

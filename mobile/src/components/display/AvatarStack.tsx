@@ -3,7 +3,8 @@ import { createStyles } from '../../theme/createStyles';
 import { ChildAvatar, type ChildIdentity } from './ChildAvatar';
 import { Text } from './Text';
 
-const AVATAR_SIZE = 22;
+const AVATAR_SIZE = 20;
+const OVERLAP = 6;
 const MAX_DISC_COUNT = 3;
 
 interface AvatarStackProps {
@@ -37,9 +38,9 @@ export function AvatarStack({ profiles }: AvatarStackProps) {
 }
 
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
-  stack: { flexDirection: 'row', paddingLeft: spacing.sm },
+  stack: { flexDirection: 'row', paddingLeft: OVERLAP },
   disc: {
-    marginLeft: -spacing.sm,
+    marginLeft: -OVERLAP,
     borderWidth: 1.5,
     borderColor: colors.surface,
     borderRadius: radius.full,

@@ -1,4 +1,4 @@
-import { useContext, useState, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles';
 import { SnackbarOutlet } from '../snackbar/SnackbarOutlet';
 import { PageBannerContext } from './PageBannerContext';
+import { PageScrollContext } from './PageScrollContext';
 import { useBottomInset, usePageColumnStyle, usePageContentStyle } from './usePageContentStyle';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -26,7 +27,6 @@ interface PageProps {
   /** Allows several columns on a tablet. */
   isWide?: boolean;
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -37,7 +37,6 @@ export function Page({
   isScrollable = true,
   isWide = false,
   onRefresh,
-  scrollRef,
   children,
 }: PageProps) {
   const styles = useStyles();
@@ -47,6 +46,7 @@ export function Page({
   const contentStyle = usePageContentStyle({ isWide, hasFloatingAction: Boolean(floatingAction) });
   const refreshControl = useRefreshControl(onRefresh);
   const banner = useContext(PageBannerContext);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const safeAreaStyle = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
@@ -69,7 +69,7 @@ export function Page({
             refreshControl={refreshControl}
             contentContainerStyle={[contentStyle, styles.content]}
           >
-            {children}
+            <PageScrollContext value={scrollRef}>{children}</PageScrollContext>
           </KeyboardAwareScrollView>
         ) : (
           children

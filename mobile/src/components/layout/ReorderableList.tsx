@@ -2,10 +2,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { createStyles } from '../../theme/createStyles';
+import { SPACING, TOUCH_SIZE } from '../../theme/metrics';
 import { ReorderableCell } from './ReorderableCell';
 
 /** The pan gesture covers only the column of handles, so that the rest of the list scrolls. */
-const DRAG_AREA = { right: 0, width: 64 };
+const DRAG_AREA = { right: -SPACING.lg, width: TOUCH_SIZE.control };
 const DROP_SPRING = { damping: 40, mass: 0.5, stiffness: 800, overshootClamping: true };
 
 const MOVE_ACTIONS = [

@@ -7,8 +7,10 @@ import { Page } from '../../components/layout/Page';
 import { PageHeader } from '../../components/layout/PageHeader';
 import { useSnackbar } from '../../components/snackbar/SnackbarContext';
 import { pickChangedFields } from '../../domain/drafts';
+import { capitalizeText } from '../../domain/text';
 import { useParentNavigation } from '../../navigation/types';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { useSingleSubmit } from '../../utils/useSingleSubmit';
 import { RemoveSheet } from './RemoveSheet';
 import type { EditableRecord, RecordNoun, RecordWrite } from './types';
 
@@ -40,12 +42,12 @@ export function RecordEditorPage<Values extends FieldValues, Draft extends { tit
 }: RecordEditorPageProps<Values, Draft>) {
   const navigation = useParentNavigation();
   const { showSnackbar } = useSnackbar();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   const { discardSheet, leaveScreen } = useDiscardGuard(isDirty);
   const [isNew] = useState(record === undefined);
   const [recordToRemove, setRecordToRemove] = useState<EditableRecord | null>(null);
 
-  const isSaving = isSubmitting || [create, update].some((write) => write.isPending || write.isSuccess);
+  const isSaving = create.isPending || update.isPending;
   const isRemovedHere = remove.isPending || remove.isSuccess;
   const isInactive = record?.active === false;
 
@@ -55,11 +57,12 @@ export function RecordEditorPage<Values extends FieldValues, Draft extends { tit
     leaveScreen();
   };
 
+  const submitCreate = useSingleSubmit(create, () => finishEditing(`${capitalizeText(noun)} added`));
+  const submitUpdate = useSingleSubmit(update, () => finishEditing(`${capitalizeText(noun)} saved`));
+
   const saveDraft = (draft: Draft) => {
-    const onSuccess = () => finishEditing(`${draft.title} ${record ? 'saved' : 'added'}`);
-    if (record)
-      update.mutate({ id: record.id, fields: pickChangedFields(initialDraft, draft) }, { onSuccess });
-    else create.mutate(draft, { onSuccess });
+    if (record) submitUpdate({ id: record.id, fields: pickChangedFields(initialDraft, draft) });
+    else submitCreate(draft);
   };
 
   const removeButton = record && !isInactive && (

@@ -2,18 +2,16 @@ import { useMemo, useState } from 'react';
 import { Button } from '../../components/controls/Button';
 import { ChildFilter } from '../../components/controls/ChildFilter';
 import { FloatingButton } from '../../components/controls/FloatingButton';
-import { PillButton } from '../../components/controls/PillButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListRow } from '../../components/layout/ListRow';
 import { Page } from '../../components/layout/Page';
-import { PageHeader } from '../../components/layout/PageHeader';
 import { ReorderableList } from '../../components/layout/ReorderableList';
 import { RowCard } from '../../components/layout/RowCard';
 import { usePageContentStyle } from '../../components/layout/usePageContentStyle';
 import type { Child } from '../../domain/entities';
-import { capitalizeText } from '../../domain/text';
 import { useServices } from '../../services/ServicesContext';
 import { InactiveSheet } from './InactiveSheet';
+import { RecordListHeader } from './RecordListHeader';
 import { RecordRow } from './RecordRow';
 import { TemplateSheet, type TemplateSummary } from './TemplateSheet';
 import type { AssignableRecord, EditorSource, RecordNoun, RecordSummary, RecordWrite } from './types';
@@ -61,11 +59,7 @@ export function RecordListPage<Entity extends AssignableRecord>({
 
   const header = (
     <>
-      <PageHeader
-        title={`${capitalizeText(noun)}s`}
-        subtitle={describeCount(visibleRecords.length)}
-        action={<PillButton label="From template" icon="sparkles" onPress={openTemplates} />}
-      />
+      <RecordListHeader noun={noun} activeCount={visibleRecords.length} onOpenTemplates={openTemplates} />
       {(filterProps.profiles.length > 1 || selectedChild) && <ChildFilter {...filterProps} />}
     </>
   );
@@ -127,9 +121,4 @@ export function RecordListPage<Entity extends AssignableRecord>({
       )}
     </Page>
   );
-}
-
-function describeCount(activeCount: number): string {
-  if (activeCount === 0) return 'None active';
-  return activeCount === 1 ? '1 active' : `${activeCount} active · drag to reorder`;
 }

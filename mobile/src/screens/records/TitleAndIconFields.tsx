@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { getCatalogIcon } from '../../catalog/icons';
 import { suggestIcon } from '../../catalog/suggestIcon';
 import { Touchable } from '../../components/controls/Touchable';
@@ -30,6 +30,11 @@ export function TitleAndIconFields({ placeholder }: TitleAndIconFieldsProps) {
     if (shouldSuggestIcon) icon.onChange(suggestIcon(title) ?? formState.defaultValues?.icon);
   };
 
+  const openPicker = () => {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  };
+
   const handleIconSelect = (name: string) => {
     icon.onChange(name);
     setShouldSuggestIcon(false);
@@ -38,10 +43,7 @@ export function TitleAndIconFields({ placeholder }: TitleAndIconFieldsProps) {
 
   return (
     <View style={styles.row}>
-      <Touchable
-        aria-label={`Change icon: ${getCatalogIcon(icon.value).label}`}
-        onPress={() => setIsPickerOpen(true)}
-      >
+      <Touchable aria-label={`Change icon: ${getCatalogIcon(icon.value).label}`} onPress={openPicker}>
         <GlossyIconTile icon={icon.value} size={75} />
         <View style={styles.editBadge}>
           <Icon name="pencil" size={13} />

@@ -26,7 +26,7 @@ export interface EditorSource {
 
 /** The part of a command hook's mutation that these screens use. */
 export interface RecordWrite<Input> {
-  mutate: (input: Input, callbacks?: { onSuccess?: () => void; onError?: () => void }) => void;
+  mutate: (input: Input, callbacks?: { onSuccess?: (result: unknown) => void; onError?: () => void }) => void;
   isPending: boolean;
   isSuccess: boolean;
 }

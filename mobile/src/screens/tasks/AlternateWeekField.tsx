@@ -25,9 +25,7 @@ export function AlternateWeekField() {
     <View style={isAlternating && styles.expanded}>
       <SwitchRow
         title="Every other week"
-        subtitle={
-          isAlternating ? `Weeks of ${mondayLabels.join(', ')} and so on` : 'Handy for life in two homes'
-        }
+        subtitle={isAlternating ? `Weeks of ${mondayLabels.join(', ')}…` : 'Handy for life in two homes'}
         value={isAlternating}
         onChange={(shouldAlternate) => onChange(shouldAlternate ? thisMonday : null)}
       />

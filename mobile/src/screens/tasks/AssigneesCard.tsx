@@ -12,7 +12,7 @@ export function AssigneesCard() {
   const task = useTaskValues();
 
   return (
-    <FieldCard title="Who does it">
+    <FieldCard title="Who does it" fieldRef={childIds.fieldRef}>
       {hasChildren ? (
         <ChipGroup role="group" accessibilityLabel="Who does it">
           <ChildChips childIds={childIds.value} onChange={childIds.onChange} />

@@ -46,7 +46,7 @@ export function FrequencyCard({ onFrequencyChange }: FrequencyCardProps) {
   }
 
   return (
-    <FieldCard title="How often">
+    <FieldCard title="How often" fieldRef={weekdays.fieldRef}>
       <SegmentedControl
         accessibilityLabel="How often"
         options={FREQUENCY_OPTIONS}

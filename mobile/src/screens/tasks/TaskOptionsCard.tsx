@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { ListRow } from '../../components/layout/ListRow';
 import { RowCard } from '../../components/layout/RowCard';
@@ -7,6 +8,8 @@ import { AgeRangeSheet } from './AgeRangeSheet';
 import { RoutineOptionsSheet } from './RoutineOptionsSheet';
 import { useTaskField, useTaskValues } from './taskForm';
 import { describeAgeRange, describeRoutineOptions, type AgeRange } from './taskText';
+
+type SheetName = 'ageRange' | 'routine';
 
 interface TaskOptionsCardProps {
   onApprovalChange: () => void;
@@ -18,8 +21,13 @@ export function TaskOptionsCard({ onApprovalChange }: TaskOptionsCardProps) {
   const needsApproval = useTaskField('needsApproval');
   const minAge = useTaskField('minAge');
   const maxAge = useTaskField('maxAge');
-  const [openSheet, setOpenSheet] = useState<'ageRange' | 'routine' | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setOpenSheet(null);
+
+  const showSheet = (name: SheetName) => {
+    Keyboard.dismiss();
+    setOpenSheet(name);
+  };
 
   const handleApprovalChange = (value: boolean) => {
     needsApproval.onChange(value);
@@ -45,13 +53,13 @@ export function TaskOptionsCard({ onApprovalChange }: TaskOptionsCardProps) {
           hasChevron
           title="Age range"
           value={describeAgeRange(task)}
-          onPress={() => setOpenSheet('ageRange')}
+          onPress={() => showSheet('ageRange')}
         />
         <ListRow
           hasChevron
           title="More options"
           subtitle={describeRoutineOptions(task)}
-          onPress={() => setOpenSheet('routine')}
+          onPress={() => showSheet('routine')}
         />
       </RowCard>
       {openSheet === 'ageRange' && (

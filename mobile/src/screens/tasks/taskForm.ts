@@ -49,7 +49,12 @@ export function buildNewTaskDraft(templateId: string | undefined, childIds: stri
 
 export function useTaskField<Name extends FieldPath<TaskFormValues>>(name: Name) {
   const { field, fieldState } = useController<TaskFormValues, Name>({ name });
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+  return {
+    value: field.value,
+    onChange: field.onChange,
+    fieldRef: field.ref,
+    error: fieldState.error?.message,
+  };
 }
 
 export function useTaskValues(): TaskFormValues {

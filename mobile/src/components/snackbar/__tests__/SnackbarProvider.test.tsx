@@ -1,6 +1,7 @@
 import { act, fireEvent, renderHook, screen, within } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useSnackbar, type SnackbarOptions } from '../SnackbarContext';
 import { SnackbarOutlet } from '../SnackbarOutlet';
 import { SnackbarProvider } from '../SnackbarProvider';
@@ -63,6 +64,20 @@ describe('SnackbarProvider', () => {
     act(() => jest.advanceTimersByTime(5_000));
 
     expect(screen.getByText(MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('hides after a sideways swipe', async () => {
+    renderSnackbar();
+
+    await act(async () => {
+      fireGestureHandler(getByGestureTestId('swipe-to-dismiss'), [
+        { translationX: 0 },
+        { translationX: 150 },
+      ]);
+      await jest.advanceTimersByTimeAsync(100);
+    });
+
+    expect(screen.queryByText(MESSAGE)).not.toBeOnTheScreen();
   });
 
   it('runs its action and hides', () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { taskRepository } from '../../../database/records';
 import type { Task } from '../../../domain/entities';
-import { buildChild, buildTask } from '../../../testing/builders';
+import { buildChild, buildCompletion, buildTask } from '../../../testing/builders';
 import { moveRow, renderTab } from '../../../testing/recordScreens';
 import { pressButton, selectOption } from '../../../testing/userActions';
 
@@ -34,6 +34,18 @@ describe('the list', () => {
     await renderTasks({ minAge: 10 });
 
     expect(screen.getByText('Not shown to anyone yet')).toBeOnTheScreen();
+  });
+
+  it('marks a finished one-time task as done', async () => {
+    const task = buildTask({ isOneTime: true, childIds: [maya.id] });
+
+    await renderTab('Tasks', {
+      children: [maya],
+      tasks: [task],
+      transactions: [buildCompletion(maya, task)],
+    });
+
+    expect(await screen.findByText('One-time · Done')).toBeOnTheScreen();
   });
 
   it("shows only the selected child's tasks", async () => {
