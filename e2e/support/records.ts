@@ -1,10 +1,16 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { pressButton } from './controls';
+import { fillFields, pressButton } from './controls';
 
 const DRAG_STEP_COUNT = 20;
 
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
+}
+
+export async function openNewTask(page: Page, title: string): Promise<void> {
+  await openTab(page, 'Tasks');
+  await pressButton(page, 'New task');
+  await fillFields(page, { Title: title });
 }
 
 /** Saves the open task, reward or house rule editor. */
@@ -18,10 +24,14 @@ export function getRecordRows(page: Page): Locator {
   return page.getByRole('button', { name: /, [\d,]+ stars?, / });
 }
 
-async function getHandleCenter(page: Page, title: string) {
-  const box = await page.getByTestId(`drag-handle-${title}`).boundingBox();
-  if (!box) throw new Error(`the drag handle of "${title}" is not visible`);
+export async function getCenter(element: Locator) {
+  const box = await element.boundingBox();
+  if (!box) throw new Error('element has no bounding box, because it is not visible');
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+function getHandleCenter(page: Page, title: string) {
+  return getCenter(page.getByTestId(`drag-handle-${title}`));
 }
 
 /** Drags a row by its handle onto another row. The mouse button stays down. */
