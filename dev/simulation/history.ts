@@ -7,6 +7,12 @@ const MAX_DEVICE_COUNT = 4;
 
 const routeArbitrary = fc.constantFrom(PUSH_ROUTE, PULL_ROUTE);
 
+/** Most responses hold a child, so an edit of one is the likeliest to conflict with a response in flight. */
+const concurrentCommandArbitrary = fc.oneof(
+  commandArbitrary,
+  commandArbitrary.map((command) => ({ ...command, name: 'setChildName' as const })),
+);
+
 function defineAction<const Type extends string, Fields>(
   weight: number,
   type: Type,
@@ -20,7 +26,11 @@ const actionArbitrary = fc.oneof(
   defineAction(6, 'sync', fc.record({})),
   defineAction(2, 'syncWithLostRequest', fc.record({ route: routeArbitrary })),
   defineAction(3, 'syncWithLostResponse', fc.record({ route: routeArbitrary })),
-  defineAction(3, 'syncDuringCommand', fc.record({ route: routeArbitrary, command: commandArbitrary })),
+  defineAction(
+    3,
+    'syncDuringCommand',
+    fc.record({ route: routeArbitrary, command: concurrentCommandArbitrary }),
+  ),
   defineAction(1, 'syncWithSizeLimit', fc.record({ maxChangeCount: fc.integer({ min: 0, max: 3 }) })),
   defineAction(2, 'deliverLatePush', fc.record({ requestIndex: fc.nat(20) })),
   defineAction(1, 'togglePartition', fc.record({})),

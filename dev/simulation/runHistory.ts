@@ -1,7 +1,9 @@
 import { createAccountApi } from '@tallyberry/mobile/src/api/accountApi';
+import { MAX_BATCH_SIZE } from '@tallyberry/mobile/src/sync/pushChanges';
 import { buildFamily } from '@tallyberry/mobile/src/testing/builders';
 import { readServerRecords } from '../devices/snapshots';
 import type { FaultServer } from '../faults/faultServer';
+import { getPushedChanges } from '../faults/messages';
 import { type Schemas, sendRequest } from '../seeds/seedClient';
 import type { SeededAccount } from '../seeds/seedFamily';
 import { checkConvergence, checkNewEditWins, checkOnlyDecisionsFailed } from './deviceInvariants';
@@ -25,6 +27,15 @@ async function setUpDevices(simulation: Simulation, { owner, coparent }: Environ
   await firstDevice.syncOnce();
   await simulation.recordChanges(firstDevice, () => createInitialRecords(firstDevice));
   for (const device of simulation.devices) await device.syncOnce();
+}
+
+/** If this changes anything on the server, the devices no longer agree with it. */
+async function repeatAcknowledgedChanges({ proxy, owner }: Environment): Promise<void> {
+  const changes = proxy.exchanges
+    .filter(({ response }) => response !== undefined)
+    .flatMap(({ request }) => getPushedChanges(request))
+    .slice(-MAX_BATCH_SIZE);
+  await sendRequest({ ...owner, apiUrl: proxy.apiUrl }, 'POST', '/sync/push', { changes });
 }
 
 async function checkInvariants(simulation: Simulation, { proxy, owner }: Environment): Promise<void> {
@@ -51,6 +62,7 @@ export async function runHistory(environment: Environment, history: History): Pr
       await simulation.runAction(simulation.getDevice(deviceIndex), action);
     }
     await simulation.syncAllDevices();
+    await repeatAcknowledgedChanges(environment);
     await checkInvariants(simulation, environment);
   } finally {
     proxy.exchanges.length = 0;

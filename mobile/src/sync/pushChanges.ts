@@ -14,7 +14,7 @@ import type { Change } from '../domain/entities';
 import { applyRecords } from './applyRecords';
 import { getSyncState, type SyncContext } from './context';
 
-const MAX_BATCH_SIZE = 200;
+export const MAX_BATCH_SIZE = 200;
 const NO_RECORDS = { members: [], children: [], tasks: [], rewards: [], houseRules: [], transactions: [] };
 
 async function applyPushResponse(executor: Executor, changes: Change[], response: PushResponse, now: number) {

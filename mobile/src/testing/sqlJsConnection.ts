@@ -5,6 +5,8 @@ import type { SqlConnection } from '../services/types';
 export async function openSqlJsConnection(): Promise<SqlConnection & { close: () => void }> {
   const { Database } = await initSqlJs();
   const database = new Database();
+  // sql.js emulates a file system, on which a journal file and file locks make every statement slower.
+  database.run('pragma journal_mode = memory; pragma locking_mode = exclusive');
 
   return {
     execute: (statement, parameters) =>
