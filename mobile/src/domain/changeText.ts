@@ -80,7 +80,7 @@ export function describeChange({ change, transaction }: ChangeDetails, names: Fa
   }
 }
 
-/** Decisions only move forward, so one that another device has overtaken can never succeed. */
+/** Decisions only move forward, so one that conflicts with a stored decision can never succeed. */
 export function canRetryFailure(code: ErrorCode): boolean {
   return code !== 'already_decided' && code !== 'invalid_transition';
 }

@@ -1,5 +1,5 @@
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
-import type { PullResponse, PushResponse, Records } from '../api/types';
+import type { ChangeResult, PullResponse, PushResponse, Records } from '../api/types';
 import type { Change, ErrorCode } from '../domain/entities';
 import type { NetworkMonitor } from '../services/types';
 import { NOW } from './builders';
@@ -28,15 +28,21 @@ export function buildProblem(status: number, code: ErrorCode): MockResponse {
   return { status, data: { type: 'about:blank', title: code, status, code, detail: code } };
 }
 
-function buildPage(records: Partial<Records>): MockResponse {
+export function buildPage(records: Partial<Records>, fields: Partial<PullResponse> = {}): MockResponse {
   const page = { records: { ...NO_RECORDS, ...records }, cursor: NOW, hasMore: false, remainingCount: null };
-  return { status: 200, data: page satisfies PullResponse };
+  return { status: 200, data: { ...page, ...fields } satisfies PullResponse };
 }
 
-const acceptChanges: RouteHandler = (body) => {
-  const results = (body as { changes: Change[] }).changes.map(({ changeId }) => ({ changeId, status: 200 }));
-  return { status: 200, data: { results, records: NO_RECORDS } satisfies PushResponse };
-};
+function buildPushResponse(
+  body: unknown,
+  result: Omit<ChangeResult, 'changeId'>,
+  records: Partial<Records> = {},
+): MockResponse {
+  const results = (body as { changes: Change[] }).changes.map(({ changeId }) => ({ changeId, ...result }));
+  return { status: 200, data: { results, records: { ...NO_RECORDS, ...records } } satisfies PushResponse };
+}
+
+const acceptChanges: RouteHandler = (body) => buildPushResponse(body, { status: 200 });
 
 /** A long poll stays open until the app aborts it or the test has something for it. */
 function createPullRoute() {
@@ -95,6 +101,14 @@ export function installMockApi(network: NetworkMonitor) {
   return {
     /** `route` is a method and a path, such as `POST /auth/signin`. */
     handleRoute: (route: string, handler: RouteHandler) => void handlers.set(route, handler),
+    resetPullRoute: () => void handlers.set('GET /sync/pull', handlePull),
+    /** Fails each change of the next push with `code`, and returns `records` as the server's versions. */
+    refuseNextPush: (code: ErrorCode, records: Partial<Records> = {}) => {
+      handlers.set('POST /sync/push', (body) => {
+        handlers.set('POST /sync/push', acceptChanges);
+        return buildPushResponse(body, { status: 409, code }, records);
+      });
+    },
     /** Answers the open or next pull, for example with a 401. */
     sendPullResponse,
     /** Delivers `records` as if another device had changed them. */

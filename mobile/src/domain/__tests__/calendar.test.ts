@@ -22,3 +22,9 @@ it('adds days across a leap day', () => {
 it('lists each date of a range that crosses a year once', () => {
   expect(listDates(getRecentRange('2027-01-01', 3))).toEqual(['2026-12-30', '2026-12-31', '2027-01-01']);
 });
+
+it("uses the device's time zone when it does not know the family's", () => {
+  const deviceNoon = new Date(2027, 0, 6, 12).getTime();
+
+  expect(getLocalDate(deviceNoon, 'Europe/Renamed_City')).toBe('2027-01-06');
+});

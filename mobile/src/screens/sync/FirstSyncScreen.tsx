@@ -19,7 +19,7 @@ const CONTENT_DELAY_MS = 600;
 const FAILURE_TEXTS = {
   offline: {
     title: 'Waiting for a connection',
-    message: "This device needs the internet once to load your family. We'll carry on as soon as it's back.",
+    message: "This device needs the internet once to load your family. We'll keep trying.",
   },
   failed: {
     title: "Your family didn't load",
@@ -62,7 +62,7 @@ function FirstSyncStatus() {
     );
   }
   return (
-    <EmptyState title="Loading your family" message="After this, everything works offline too.">
+    <EmptyState title="Loading your family" message="After this, it works offline too.">
       <DownloadProgress />
     </EmptyState>
   );

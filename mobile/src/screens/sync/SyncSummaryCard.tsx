@@ -34,7 +34,7 @@ const SUMMARIES = {
     icon: 'alert-circle',
     hue: 'coral',
     title: 'Something needs a look',
-    message: 'Everything has synced except what is listed below.',
+    message: 'Everything else has synced.',
   },
   offline: {
     icon: 'cloud-offline',
