@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ControlIconTile } from '../../components/display/IconTile';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
@@ -15,14 +16,17 @@ interface DeletionSheetProps {
 }
 
 /** Confirms a permanent deletion with the account password. The return key does not confirm it. */
-export function DeletionSheet({ onDelete, children, ...sheetProps }: DeletionSheetProps) {
+export function DeletionSheet({ message, onDelete, children, ...sheetProps }: DeletionSheetProps) {
   const form = usePasswordForm(onDelete);
+  // On a small phone, the password field fits above the keyboard only without the explanation.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   return (
     <ConfirmSheet
       {...sheetProps}
       isDestructive
-      illustration={<ControlIconTile icon="trash" hue="coral" size={56} />}
+      illustration={!isKeyboardVisible && <ControlIconTile icon="trash" hue="coral" size={56} />}
+      message={isKeyboardVisible ? undefined : message}
       isLoading={form.isSubmitting}
       error={form.formError}
       onConfirm={form.submitForm}

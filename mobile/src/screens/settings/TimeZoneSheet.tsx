@@ -71,7 +71,7 @@ function TimeZoneList({ timeZone, onSelect }: Omit<TimeZoneSheetProps, 'onClose'
   return (
     <SheetContent
       title="Time zone"
-      subtitle="Daily tasks start again at midnight here"
+      subtitle="Sets when each day starts"
       isScrollable={false}
       toolbar={<SearchField label="Search for a city or country" value={query} onChangeText={setQuery} />}
     >
