@@ -35,7 +35,7 @@ test('family setup', async ({ openDevice }) => {
   const page = await openDevice({ timezoneId: 'Europe/London' });
   await submitSignUp(page, OWNER_EMAIL);
   await expect(page.getByRole('heading', { name: 'Set up your family' })).toBeVisible();
-  await captureScreen(page, 'family-setup', { minHeight: 1300 });
+  await captureScreen(page, 'family-setup', { minHeight: 1360 });
 
   await selectOption(page, 'Ocean');
   await selectOption(page, 'Custom');

@@ -80,6 +80,7 @@ test('long names and unsynced changes', async ({ openApp }) => {
   await goOffline(page);
   await openSettings(page, 'Theme');
   await selectOption(page, 'Sunset');
+  await expect(page.getByRole('radio', { name: 'Sunset' })).toBeChecked();
   await closeSheet(page);
   await captureScreen(page, 'settings-stress', { minHeight: 1800 });
 

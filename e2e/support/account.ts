@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { SEED_PASSWORD } from '../../dev/seeds/logins';
 import { PARENT_PIN } from '../../mobile/src/testing/builders';
 import { fillFields, pressButton, selectOption } from './controls';
+import { openTab } from './records';
 
 export async function submitSignUp(page: Page, email: string): Promise<void> {
   await selectOption(page, 'Sign up');
@@ -28,7 +29,7 @@ export async function submitInviteCode(page: Page, inviteCode: string): Promise<
 
 /** Opens the Settings tab, then presses the rows that start with `rowTitles`, one after another. */
 export async function openSettings(page: Page, ...rowTitles: string[]): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   for (const title of rowTitles) {
     await pressButton(page, new RegExp(`^${title}`));
   }
