@@ -55,11 +55,11 @@ it('ignores the second half of a double tap, which hits the next request', async
 });
 
 it('stores the note of a rejection', async () => {
-  const { readTransactions } = await openApprovals([pendingReading]);
+  const { user, readTransactions } = await openApprovals([pendingReading]);
 
   await pressButton('Reject Reading time for Maya');
   await fillFields({ 'Note for Maya (optional)': ' One more page ' });
-  await pressButton('Reject');
+  await user.press(screen.getByLabelText('Reject'));
 
   await screen.findByText('All caught up');
   expect(await readTransactions([pendingReading.id])).toMatchObject([
