@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
+import { SectionHeading } from '../../components/layout/SectionHeading';
 import { createStyles } from '../../theme/createStyles';
 
 interface AnalyticsCardProps {
@@ -16,30 +15,14 @@ export function AnalyticsCard({ title, detail, type, children }: AnalyticsCardPr
   const styles = useStyles();
   return (
     <Card style={[styles.card, styles[type]]}>
-      <View style={styles.header}>
-        <Text role="heading" variant="cardTitle">
-          {title}
-        </Text>
-        {detail !== undefined && (
-          <Text variant="footnote" color="textSecondary">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <SectionHeading title={title} detail={detail} />
       {children}
     </Card>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { flexGrow: 1, maxWidth: '100%' },
+  card: { flexGrow: 1, maxWidth: '100%', paddingTop: spacing.md },
   chart: { flexBasis: 480 },
   ranking: { flexBasis: 320 },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
 }));
