@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildChild, buildTransaction } from '../../../testing/builders';
 import { renderSettings } from '../../../testing/renderSettings';
 import { pressButton } from '../../../testing/userActions';
@@ -28,14 +28,18 @@ it('shares nothing when the ledger is empty', async () => {
   expect(services.shareFile).not.toHaveBeenCalled();
 });
 
-it('is disabled while an export runs', async () => {
+it('is disabled until the share sheet closes', async () => {
   const { services } = await renderSettings(ONE_BONUS);
-  services.shareFile.mockReturnValue(new Promise(jest.fn()));
-
+  const closeShareSheet = jest.fn();
+  services.shareFile.mockReturnValue(new Promise((resolve) => closeShareSheet.mockImplementation(resolve)));
   await pressButton(/^Export history/);
   await screen.findByText('Preparing your file… 100%');
+  const row = screen.getByRole('button', { name: /^Export history/ });
+  expect(row).toBeDisabled();
 
-  expect(screen.getByRole('button', { name: /^Export history/ })).toBeDisabled();
+  closeShareSheet();
+
+  await waitFor(() => expect(row).toBeEnabled());
 });
 
 it('reports a failure and succeeds on the next try', async () => {
