@@ -20,11 +20,19 @@ export function ScenePage({ children }: { children: ReactNode }) {
     <View style={styles.fill}>
       {isFocused && <StatusBar style="light" />}
       <SceneBackground maxSceneHeight={height * SCENE_HEIGHT_RATIO} />
+      <View style={styles.scrim} />
       <View style={[styles.fill, { marginTop: top, marginLeft: left, marginRight: right }]}>{children}</View>
     </View>
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ colors, colorScheme }) => ({
   fill: { flex: 1 },
+  // A gradient that fills the window is too bright for the dark scheme.
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.background,
+    opacity: colorScheme === 'dark' ? 0.35 : 0,
+  },
 }));
