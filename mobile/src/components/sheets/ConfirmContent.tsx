@@ -4,6 +4,7 @@ import { createStyles } from '../../theme/createStyles';
 import { Button } from '../controls/Button';
 import { Text } from '../display/Text';
 import { NoticeBanner } from '../feedback/NoticeBanner';
+import { SHEET_QUESTION_ID } from './SheetContext';
 
 export interface ConfirmContentProps {
   title: string;
@@ -44,7 +45,7 @@ export function ConfirmContent({
     >
       <View style={styles.question}>
         {illustration}
-        <Text role="heading" variant="sheetTitle" align="center">
+        <Text id={SHEET_QUESTION_ID} role="heading" variant="sheetTitle" align="center">
           {title}
         </Text>
         {message !== undefined && (

@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
-import { useSheetControls, useUnsavedChanges } from './SheetContext';
+import { SHEET_TITLE_ID, useSheetControls, useUnsavedChanges } from './SheetContext';
 
 export interface SheetContentProps {
   title: string;
@@ -47,7 +47,7 @@ export function SheetContent({
       <View style={styles.header}>
         {onBack ? <IconButton icon="chevron-back" accessibilityLabel="Back" onPress={onBack} /> : leading}
         <View style={styles.titles}>
-          <Text role="heading" variant="sheetTitle" numberOfLines={2}>
+          <Text id={SHEET_TITLE_ID} role="heading" variant="sheetTitle" numberOfLines={2}>
             {title}
           </Text>
           {subtitle !== undefined && (

@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
 import { createRequiredContext } from '../../utils/createRequiredContext';
 
+/** The ids of the headings that name the dialog. One sheet is open at a time, so they are unique. */
+export const SHEET_TITLE_ID = 'sheet-title';
+export const SHEET_QUESTION_ID = 'sheet-question';
+
 interface SheetControls {
   /** Slides the sheet out, or first asks whether to discard unsaved changes. */
   requestClose: () => void;

@@ -9,7 +9,7 @@ import { SnackbarOutlet } from '../snackbar/SnackbarOutlet';
 import { TopOverlay } from '../snackbar/TopOverlay';
 import { DiscardConfirmation } from './DiscardConfirmation';
 import { ModalOverlay } from './ModalOverlay';
-import { SheetContext } from './SheetContext';
+import { SHEET_QUESTION_ID, SHEET_TITLE_ID, SheetContext } from './SheetContext';
 import { useSheetAnimation } from './useSheetAnimation';
 
 interface SheetFrameProps {
@@ -53,6 +53,7 @@ export function SheetFrame({ onClose, children }: SheetFrameProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      aria-labelledby={`${SHEET_TITLE_ID} ${SHEET_QUESTION_ID}`}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={requestClose}
     >

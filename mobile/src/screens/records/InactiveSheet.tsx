@@ -47,12 +47,7 @@ export function InactiveSheet({ noun, summaries, restore, onClose }: InactiveShe
   );
 
   return (
-    <Sheet
-      title={`Inactive ${noun}s`}
-      subtitle="Hidden from children, kept for history"
-      isScrollable={false}
-      onClose={onClose}
-    >
+    <Sheet title={`Inactive ${noun}s`} subtitle="Hidden from children" isScrollable={false} onClose={onClose}>
       <FlatList
         data={summaries}
         renderItem={renderRow}

@@ -34,7 +34,9 @@ export function RecordRow({ summary, assignees, ...rowProps }: RecordRowProps) {
 
   const amountAndAssignees = (
     <>
-      <CoinAmount amount={amount} />
+      <View style={isTablet && styles.amountColumn}>
+        <CoinAmount amount={amount} />
+      </View>
       {hasSeveralChildren && <AvatarStack profiles={assignees} />}
     </>
   );
@@ -73,5 +75,6 @@ const useStyles = createStyles(({ spacing }) => ({
     marginTop: 2,
   },
   stacked: { alignItems: 'flex-end', gap: 2, marginVertical: -spacing.xs },
+  amountColumn: { minWidth: 56 },
   inline: { flexDirection: 'row-reverse', alignItems: 'center', gap: spacing.md },
 }));

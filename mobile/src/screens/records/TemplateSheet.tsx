@@ -48,7 +48,7 @@ export function TemplateSheet({ templates, records, initialChildId, onChoose, on
           <ListRow
             key={template.id}
             title={template.title}
-            subtitle={`${template.description} · Ages ${template.ageMin} to ${template.ageMax}`}
+            subtitle={`${template.description} · Ages ${template.ageMin}–${template.ageMax}`}
             leading={<IconTile icon={template.icon} />}
             trailing={copy ? <CopyStatus isActive={copy.active} /> : <CoinAmount amount={template.amount} />}
             onPress={() => onChoose(copy ? { recordId: copy.id } : { templateId: template.id })}

@@ -17,15 +17,14 @@ export function AlternateWeekField() {
   const isAlternating = alternateWeekStart !== null;
   // The stored Monday can be any number of weeks in the past.
   const firstMonday = isScheduledWeek({ alternateWeekStart }, thisMonday) ? thisMonday : nextMonday;
-  const mondayLabels = [firstMonday, addDays(firstMonday, 2 * DAYS_PER_WEEK)].map((date) =>
-    formatDate(date, 'd LLL'),
-  );
 
   return (
     <View style={isAlternating && styles.expanded}>
       <SwitchRow
         title="Every other week"
-        subtitle={isAlternating ? `Weeks of ${mondayLabels.join(', ')}…` : 'Handy for life in two homes'}
+        subtitle={
+          isAlternating ? `From ${formatDate(firstMonday, 'cccc d LLL')}` : 'Handy for life in two homes'
+        }
         value={isAlternating}
         onChange={(shouldAlternate) => onChange(shouldAlternate ? thisMonday : null)}
       />

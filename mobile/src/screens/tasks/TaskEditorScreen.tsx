@@ -43,7 +43,7 @@ export function TaskEditorScreen({ route }: ParentScreenProps<'TaskEditor'>) {
   return (
     <RecordEditorPage noun="task" record={task} initialDraft={initialDraft} form={form} writes={writes}>
       <Card>
-        <TitleAndIconFields placeholder="What needs doing?" />
+        <TitleAndIconFields placeholder="What's the job?" />
         <FormNumberStepper
           hasCoin
           control={form.control}
