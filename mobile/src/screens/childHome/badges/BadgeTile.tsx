@@ -70,5 +70,5 @@ const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
   earnedTile: { backgroundColor: colors.surface, boxShadow: shadows.card },
   name: { marginTop: spacing.xs, fontSize: 16 },
   description: { flexGrow: 1, fontSize: 12, marginBottom: spacing.sm },
-  progress: { alignSelf: 'stretch', gap: 2, paddingHorizontal: 6 },
+  progress: { alignSelf: 'stretch', gap: 2, paddingHorizontal: spacing.sm },
 }));

@@ -100,7 +100,10 @@ export function buildCelebrationMessage(
   if (celebration.isDayFinished) return { title: `All done, ${childName}!`, ...completionFields, lines };
   if (reachedGoal) return { title: 'Goal reached!', ...completionFields, lines };
 
-  const [badge, ...otherBadges] = badges;
+  return buildBadgeMessage(badges, currency);
+}
+
+function buildBadgeMessage([badge, ...otherBadges]: Badge[], currency: Currency): CelebrationMessage {
   if (!badge) throw new Error('celebration has no finished day, goal, badge or earning');
   return {
     title: 'New badge!',

@@ -42,7 +42,7 @@ export function SavingsGoalCard({ goal, savedAmount, onChange, onRedeem }: Savin
       >
         <ChildIconTile icon={goal.icon} size={isTeen ? 40 : 52} />
         <View style={styles.details}>
-          <Text variant={titleVariant} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant={titleVariant} numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             <Text
               variant={titleVariant}
               color="textSecondary"

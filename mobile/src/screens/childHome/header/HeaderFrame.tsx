@@ -11,6 +11,7 @@ import { ExitButton } from './ExitButton';
 import { TeenBackground } from './TeenBackground';
 
 const OVERSCROLL_HEIGHT = 600;
+const MAX_SHORT_TITLE_LENGTH = 14;
 
 interface HeaderFrameProps {
   leading?: ReactNode;
@@ -34,16 +35,7 @@ export function HeaderFrame({ leading, title, mascot, children }: HeaderFramePro
         {isTeen ? <TeenBackground /> : <SceneBackground />}
         <View style={styles.titleRow}>
           {leading}
-          <Text
-            role="heading"
-            variant="sheetTitle"
-            color="onScene"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-            style={[styles.title, isTeen && styles.teenTitle]}
-          >
-            {title}
-          </Text>
+          <HeaderTitle title={title} isTeen={isTeen} />
           <ExitButton />
         </View>
         <View style={[styles.body, isTablet && !isTeen && styles.tabletBody]}>
@@ -52,6 +44,22 @@ export function HeaderFrame({ leading, title, mascot, children }: HeaderFramePro
         </View>
       </View>
     </View>
+  );
+}
+
+function HeaderTitle({ title, isTeen }: { title: string; isTeen: boolean }) {
+  const styles = useStyles();
+  return (
+    <Text
+      role="heading"
+      variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'amount' : 'sheetTitle'}
+      color="onScene"
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.3}
+      style={[styles.title, isTeen && styles.teenTitle]}
+    >
+      {title}
+    </Text>
   );
 }
 
@@ -77,7 +85,7 @@ const useStyles = createStyles(({ gradient, radius, spacing, textStyles }) => ({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   teenTitle: { fontFamily: textStyles.label.fontFamily },
   body: { flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.md },
   tabletBody: { minHeight: 200, paddingTop: spacing.sm },

@@ -14,10 +14,10 @@ function useMascotSize(): number {
   return isTablet && !hasSidebar ? SIZES.portraitTablet : SIZES.standard;
 }
 
-/** Sleeps on a day without tasks, and cheers once the day is finished. */
+/** Cheers once the day is finished. On a day without tasks, the empty state shows the mascot instead. */
 export function HomeMascot() {
   const size = useMascotSize();
   const { query, progress } = useTodayTasks();
-  if (query.data?.length === 0) return <AnimatedMascot pose="sleep" size={size} />;
+  if (query.data?.length === 0) return null;
   return <AnimatedMascot pose={isDayFinished(progress) ? 'cheer' : 'wave'} size={size} />;
 }

@@ -9,10 +9,11 @@ import { HeaderSummary, type HeaderSummaryProps } from './HeaderSummary';
 interface TabHeaderProps {
   title: string;
   summary?: HeaderSummaryProps;
+  hasMascot?: boolean;
 }
 
 /** A short header. Beside the sidebar, which has the scene, it is a plain title. */
-export function TabHeader({ title, summary }: TabHeaderProps) {
+export function TabHeader({ title, summary, hasMascot = true }: TabHeaderProps) {
   const styles = useStyles();
   const hasSidebar = useHasSidebar();
 
@@ -31,9 +32,11 @@ export function TabHeader({ title, summary }: TabHeaderProps) {
     <HeaderFrame
       title={title}
       mascot={
-        <View style={styles.mascot}>
-          <AnimatedMascot pose="cheer" size={80} />
-        </View>
+        hasMascot && (
+          <View style={styles.mascot}>
+            <AnimatedMascot pose="cheer" size={80} />
+          </View>
+        )
       }
     >
       <View style={styles.summary}>{summary && <HeaderSummary {...summary} />}</View>

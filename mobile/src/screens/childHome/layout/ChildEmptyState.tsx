@@ -4,6 +4,7 @@ import { Icon, type IconName } from '../../../components/display/Icon';
 import { Text } from '../../../components/display/Text';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { createStyles } from '../../../theme/createStyles';
+import { useIsTablet } from '../../../theme/useIsTablet';
 import { useChildHome } from '../ChildHomeProvider';
 
 interface ChildEmptyStateProps {
@@ -16,8 +17,10 @@ interface ChildEmptyStateProps {
 
 export function ChildEmptyState({ title, message, pose, icon }: ChildEmptyStateProps) {
   const styles = useStyles();
+  const isTablet = useIsTablet();
   const { displayMode } = useChildHome();
-  if (displayMode !== 'teen') return <EmptyState isCompact pose={pose} title={title} message={message} />;
+  if (displayMode !== 'teen')
+    return <EmptyState isCompact={!isTablet} pose={pose} title={title} message={message} />;
 
   return (
     <View style={styles.container}>

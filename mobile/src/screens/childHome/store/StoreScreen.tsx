@@ -27,7 +27,7 @@ export function StoreScreen() {
 
   return (
     <GridPage
-      header={<TabHeader title="Store" summary={summary} />}
+      header={<TabHeader title="Store" summary={summary} hasMascot={query.data?.length !== 0} />}
       collapsedSummary={summary && <HeaderSummary {...summary} />}
       introduction={!hasSidebar && <SavingsGoalSection hasPrompt />}
       footer={

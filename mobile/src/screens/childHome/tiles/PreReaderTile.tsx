@@ -7,7 +7,7 @@ import { useIsNarrowPhone } from '../layout/useGridLayout';
 import { TileDetails } from './TileDetails';
 import { TileFrame } from './TileFrame';
 import { TileIcon } from './TileIcon';
-import type { TileLayoutProps } from './tileProps';
+import { getTileTextColor, type TileLayoutProps } from './tileProps';
 
 /** An amount up to this is drawn as that many coins, for a child who counts but does not read digits. */
 const MAX_COIN_COUNT = 5;
@@ -16,7 +16,7 @@ export function PreReaderTile(props: TileLayoutProps) {
   const styles = useStyles();
   const isNarrow = useIsNarrowPhone();
   const { icon, title, amount, appearance, secondaryButtons } = props;
-  const textColor = appearance === 'available' ? 'text' : 'textSecondary';
+  const textColor = getTileTextColor(appearance);
   const coinCount = amount <= MAX_COIN_COUNT ? amount : 1;
 
   return (

@@ -7,23 +7,24 @@ import { useIsNarrowPhone } from '../layout/useGridLayout';
 import { TileDetails } from './TileDetails';
 import { TileFrame } from './TileFrame';
 import { TileIcon } from './TileIcon';
-import type { TileLayoutProps } from './tileProps';
+import { getTileTextColor, type TileLayoutProps } from './tileProps';
 
-const MIN_LONG_AMOUNT = 1000;
+/** From these amounts on, the figure is drawn smaller, to stay clear of the picture. */
+const MIN_LONG_AMOUNTS = { narrowPhone: 100, standard: 1000 };
 
 export function StandardTile(props: TileLayoutProps) {
   const styles = useStyles();
   const isNarrow = useIsNarrowPhone();
   const { icon, title, amount, appearance, secondaryButtons } = props;
-  const textColor = appearance === 'available' ? 'text' : 'textSecondary';
-  const isLongAmount = amount >= MIN_LONG_AMOUNT;
+  const textColor = getTileTextColor(appearance);
+  const isLongAmount = amount >= (isNarrow ? MIN_LONG_AMOUNTS.narrowPhone : MIN_LONG_AMOUNTS.standard);
 
   return (
     <View style={styles.container}>
       <TileFrame {...props} faceStyle={styles.face}>
         <View style={styles.pictureRow}>
-          <TileIcon icon={icon} appearance={appearance} size={isNarrow ? 52 : 62} />
-          <View style={styles.amount}>
+          <TileIcon icon={icon} appearance={appearance} size={isNarrow ? 50 : 62} />
+          <View style={[styles.amount, isLongAmount && styles.longAmount]}>
             <Coin size={isLongAmount ? 14 : 18} />
             <Text variant={isLongAmount ? 'caption' : 'amount'} color={textColor} maxFontSizeMultiplier={1.2}>
               {formatNumber(amount)}
@@ -57,6 +58,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.surface,
   },
+  longAmount: { right: -5, gap: 2, paddingLeft: 3, paddingRight: spacing.xs },
   title: { flexGrow: 1 },
   secondaryButtons: { position: 'absolute', top: 42, right: 7 },
 }));

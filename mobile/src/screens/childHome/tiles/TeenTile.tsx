@@ -7,7 +7,8 @@ import { ProgressBar } from '../../../components/display/ProgressBar';
 import { Text } from '../../../components/display/Text';
 import { formatNumber } from '../../../domain/currency';
 import { createStyles } from '../../../theme/createStyles';
-import type { TileContentProps, TileLayoutProps } from './tileProps';
+import { useIsNarrowPhone } from '../layout/useGridLayout';
+import { getTileTextColor, type TileContentProps, type TileLayoutProps } from './tileProps';
 
 const STATE_ICONS = {
   available: { name: 'ellipse-outline', color: 'inputBorder' },
@@ -18,7 +19,8 @@ const STATE_ICONS = {
 
 export function TeenTile(props: TileLayoutProps) {
   const styles = useStyles();
-  const { icon, amount, appearance, actionLabel, accessibilityLabel, isDisabled, onPress } = props;
+  const isNarrow = useIsNarrowPhone();
+  const { icon, appearance, actionLabel, accessibilityLabel, isDisabled, onPress } = props;
   const isAvailable = appearance === 'available';
 
   return (
@@ -32,12 +34,7 @@ export function TeenTile(props: TileLayoutProps) {
       >
         <IconTile icon={icon} size={40} isGreyed={!isAvailable} />
         <TeenTileTexts {...props} />
-        <View style={styles.amount}>
-          <Coin size={14} />
-          <Text variant="label" color={isAvailable ? 'text' : 'textSecondary'} maxFontSizeMultiplier={1.3}>
-            {formatNumber(amount)}
-          </Text>
-        </View>
+        {!isNarrow && <TeenTileAmount {...props} />}
         {actionLabel === undefined ? (
           <Icon size={26} {...STATE_ICONS[appearance]} />
         ) : (
@@ -49,17 +46,15 @@ export function TeenTile(props: TileLayoutProps) {
   );
 }
 
-function TeenTileTexts({ title, appearance, statuses, progress }: TileContentProps) {
+function TeenTileTexts({ title, amount, appearance, statuses, progress }: TileContentProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowPhone();
   return (
     <View style={styles.texts}>
-      <Text
-        variant="label"
-        color={appearance === 'available' ? 'text' : 'textSecondary'}
-        maxFontSizeMultiplier={1.6}
-      >
+      <Text variant="label" color={getTileTextColor(appearance)} maxFontSizeMultiplier={1.6}>
         {title}
       </Text>
+      {isNarrow && <TeenTileAmount amount={amount} appearance={appearance} />}
       {statuses.length > 0 && (
         <Text variant="footnote" color={statuses[0]?.color ?? 'textSecondary'} maxFontSizeMultiplier={1.6}>
           {statuses.map(({ text }) => text).join(' · ')}
@@ -70,6 +65,18 @@ function TeenTileTexts({ title, appearance, statuses, progress }: TileContentPro
           <ProgressBar progress={progress} height={4} accessibilityLabel={`Saved for ${title}`} />
         </View>
       )}
+    </View>
+  );
+}
+
+function TeenTileAmount({ amount, appearance }: Pick<TileContentProps, 'amount' | 'appearance'>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.amount}>
+      <Coin size={14} />
+      <Text variant="label" color={getTileTextColor(appearance)} maxFontSizeMultiplier={1.3}>
+        {formatNumber(amount)}
+      </Text>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import type { TileLayoutProps } from './tileProps';
 
 const EDGE_HEIGHT = 6;
+const FACE_PADDING = 11;
 const PRESS_CONFIG = { duration: 70 };
 
 interface TileFrameProps extends Pick<
@@ -35,7 +36,9 @@ export function TileFrame({
   const pressStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(faceOffset, PRESS_CONFIG) }],
   }));
-  const appearanceStyle = isRaised ? [styles.available, { backgroundColor: hue.tint }] : styles[appearance];
+  const appearanceStyle = isRaised
+    ? [styles.raised, { backgroundColor: hue.tint }]
+    : [styles.flat, styles[appearance]];
 
   return (
     <Pressable
@@ -53,7 +56,7 @@ export function TileFrame({
   );
 }
 
-const useStyles = createStyles(({ colors, getHue, radius, spacing }) => ({
+const useStyles = createStyles(({ colors, getHue, radius }) => ({
   button: { flexGrow: 1, borderRadius: radius.childTile },
   edge: {
     position: 'absolute',
@@ -65,17 +68,18 @@ const useStyles = createStyles(({ colors, getHue, radius, spacing }) => ({
   },
   face: {
     flexGrow: 1,
-    padding: spacing.md - 1,
+    padding: FACE_PADDING,
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: radius.childTile,
   },
-  available: { marginBottom: EDGE_HEIGHT },
+  raised: { marginBottom: EDGE_HEIGHT },
+  // A flat tile is as tall as a raised one with its edge, so completing a task moves no row.
+  flat: { paddingBottom: FACE_PADDING + EDGE_HEIGHT },
   pending: {
     borderStyle: 'dashed',
     borderColor: getHue('gold').solid,
-    paddingBottom: spacing.md - 1 + EDGE_HEIGHT,
   },
-  done: { borderColor: colors.border, paddingBottom: spacing.md - 1 + EDGE_HEIGHT },
-  greyed: { backgroundColor: colors.surfaceVariant, paddingBottom: spacing.md - 1 + EDGE_HEIGHT },
+  done: { borderColor: colors.border },
+  greyed: { backgroundColor: colors.surfaceVariant },
 }));

@@ -31,3 +31,7 @@ export interface TileLayoutProps extends TileContentProps {
   /** Rendered outside the tile's own button, because a screen reader cannot reach a nested one. */
   secondaryButtons: ReactNode;
 }
+
+export function getTileTextColor(appearance: TileAppearance): ColorName {
+  return appearance === 'available' ? 'text' : 'textSecondary';
+}
