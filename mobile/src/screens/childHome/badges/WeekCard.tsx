@@ -75,6 +75,7 @@ const useStyles = createStyles(({ colors, getHue, radius, spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.sm,
   },
   days: { flexDirection: 'row' },

@@ -19,7 +19,7 @@ export function HeaderSummary({ icon, value, caption, color = 'onScene' }: Heade
   const displayedValue = useCountUp(value);
   return (
     <View accessible role="group" aria-label={`${formatNumber(value)} ${caption}`} style={styles.row}>
-      {icon}
+      <View>{icon}</View>
       <View style={styles.texts}>
         <Text variant="screenTitle" color={color} maxFontSizeMultiplier={1.2}>
           {formatNumber(displayedValue)}

@@ -7,7 +7,7 @@ import { useChildHome } from '../ChildHomeProvider';
 export const SIDEBAR_WIDTH = 380;
 
 const MIN_WINDOW_WIDTH_FOR_SIDEBAR = 900;
-const NARROW_PHONE_WIDTH = 360;
+const MIN_STANDARD_PHONE_WIDTH = 360;
 const TABLET_TILE_SCALE = 1.25;
 /** Tiles have room for text up to this scale, and widen beyond it. */
 const MAX_FITTING_FONT_SCALE = 1.2;
@@ -21,7 +21,7 @@ export function useHasSidebar(): boolean {
 }
 
 export function useIsNarrowPhone(): boolean {
-  return useWindowDimensions().width <= NARROW_PHONE_WIDTH;
+  return useWindowDimensions().width < MIN_STANDARD_PHONE_WIDTH;
 }
 
 export function useGridLayout(minTileWidth: number) {
