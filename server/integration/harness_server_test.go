@@ -104,9 +104,17 @@ func (b *logBuffer) String() string {
 	return b.builder.String()
 }
 
+// waitUntil calls condition on the test's goroutine, so that no call outlives the test.
 func waitUntil(t *testing.T, condition func() bool) {
 	t.Helper()
-	require.Eventually(t, condition, waitTimeout, pollInterval)
+	timeout, ticks := time.After(waitTimeout), time.Tick(pollInterval)
+	for !condition() {
+		select {
+		case <-ticks:
+		case <-timeout:
+			t.Fatalf("condition is still false after %s", waitTimeout)
+		}
+	}
 }
 
 // runConcurrently calls operation count times, each in its own goroutine, and returns the results by index.
