@@ -30,6 +30,7 @@ export function StackedBarChart({ summary, bars }: StackedBarChartProps) {
           <Rect
             key={rectangle.fill}
             {...rectangle}
+            // eslint-disable-next-line @typescript-eslint/no-deprecated -- only the transform prop of this name is deprecated
             x={layout.getX(index) - width / 2}
             width={width}
             rx={Math.min(cornerRadius, rectangle.height / 2)}
