@@ -1,6 +1,6 @@
 import { createStyles } from '../../theme/createStyles';
 import { ChildAvatar, type ChildAppearance } from '../display/ChildAvatar';
-import { Icon, type IconName } from '../display/Icon';
+import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
 
@@ -11,10 +11,9 @@ interface ChipProps {
   /** A selected checkbox also shows a tick. */
   role?: 'radio' | 'checkbox';
   child?: ChildAppearance;
-  icon?: IconName;
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio', child, icon }: ChipProps) {
+export function Chip({ label, isSelected, onPress, role = 'radio', child }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'text';
 
@@ -27,7 +26,6 @@ export function Chip({ label, isSelected, onPress, role = 'radio', child, icon }
       style={[styles.chip, isSelected && styles.selected]}
     >
       {child && <ChildAvatar child={child} size={24} />}
-      {icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="smallLabel" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>

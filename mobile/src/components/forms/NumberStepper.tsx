@@ -20,7 +20,6 @@ export interface NumberStepperProps extends NumberRange {
   value: string;
   onChangeText: (text: string) => void;
   onBlur?: () => void;
-  step?: number;
   hasCoin?: boolean;
   error?: string;
   hint?: string;
@@ -33,7 +32,6 @@ export function NumberStepper({
   onChangeText,
   min,
   max,
-  step = 1,
   hasCoin = false,
   error,
   hint,
@@ -60,7 +58,7 @@ export function NumberStepper({
             icon="remove"
             accessibilityLabel={`Decrease ${label}`}
             isDisabled={number !== null && number <= min}
-            onPress={() => applyStep(-step)}
+            onPress={() => applyStep(-1)}
           />
           <View style={{ width }}>
             <InputBox
@@ -83,7 +81,7 @@ export function NumberStepper({
             icon="add"
             accessibilityLabel={`Increase ${label}`}
             isDisabled={number !== null && number >= max}
-            onPress={() => applyStep(step)}
+            onPress={() => applyStep(1)}
           />
         </View>
       </View>
