@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { buildDemoFamily } from '../../dev/seeds/demo/demoFamily';
+import { buildStressFamily } from '../../dev/seeds/stressFamily';
 import {
   buildChild,
   buildCompletion,
@@ -8,8 +10,6 @@ import {
   buildTask,
   buildTransaction,
 } from '../../mobile/src/testing/builders';
-import { buildDemoFamily } from '../../dev/seeds/demo/demoFamily';
-import { buildStressFamily } from '../../dev/seeds/stressFamily';
 import { captureScreen } from '../support/capture';
 import { getChildCard } from '../support/dashboard';
 import { test } from '../support/fixtures';

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
-import { CHILD_PIN } from '../../mobile/src/testing/builders';
 import { buildDemoFamily } from '../../dev/seeds/demo/demoFamily';
 import { buildStressFamily } from '../../dev/seeds/stressFamily';
+import { CHILD_PIN } from '../../mobile/src/testing/builders';
 import { captureScreen } from '../support/capture';
 import { closeSheet, getChildCard, getSheet } from '../support/dashboard';
 import { test } from '../support/fixtures';

@@ -1,4 +1,6 @@
 import { expect, type Page } from '@playwright/test';
+import { buildDemoFamily } from '../../dev/seeds/demo/demoFamily';
+import { buildStressFamily } from '../../dev/seeds/stressFamily';
 import {
   buildChild,
   buildCompletion,
@@ -9,8 +11,6 @@ import {
   buildTask,
   TODAY,
 } from '../../mobile/src/testing/builders';
-import { buildDemoFamily } from '../../dev/seeds/demo/demoFamily';
-import { buildStressFamily } from '../../dev/seeds/stressFamily';
 import { captureScreen } from '../support/capture';
 import { closeSheet, getSheet } from '../support/dashboard';
 import { goOffline } from '../support/device';

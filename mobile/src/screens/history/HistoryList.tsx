@@ -12,7 +12,7 @@ import { useHistory } from '../../queries/transactions';
 import { createStyles } from '../../theme/createStyles';
 import { HistoryRow } from './HistoryRow';
 import { TransactionSheet } from './TransactionSheet';
-import type { Audience, Viewpoint } from './transactionText';
+import type { Audience } from './transactionText';
 import { useViewpoint } from './useViewpoint';
 
 interface DaySection {

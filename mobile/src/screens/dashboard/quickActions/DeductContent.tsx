@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { CoinAmount } from '../../../components/display/CoinAmount';
 import { IconTile } from '../../../components/display/IconTile';
@@ -13,9 +14,13 @@ import { useBalance } from '../../../queries/children';
 import { useFamily } from '../../../queries/family';
 import { useHouseRules } from '../../../queries/houseRules';
 import { useDeductCredits } from '../../../queries/transactions';
+import { createStyles } from '../../../theme/createStyles';
 import { AmountForm } from '../../children/AmountForm';
 import { ChildSheetContent } from '../../children/ChildSheetContent';
 import type { QuickActionProps } from './types';
+
+/** About four and a half rows, which keeps the first rule within a thumb's reach above the footer. */
+const MAX_LIST_HEIGHT = 310;
 
 function describeDeduction(amount: number, { current }: Balance, currency: Currency): string {
   if (current === 0) return `There are no ${currency.currencyName} to deduct`;
@@ -24,6 +29,7 @@ function describeDeduction(amount: number, { current }: Balance, currency: Curre
 }
 
 export function DeductContent({ child, onSaved, onManageItems }: QuickActionProps) {
+  const styles = useStyles();
   const family = useFamily();
   const houseRules = useHouseRules();
   const { data: balance } = useBalance(child.id);
@@ -52,6 +58,7 @@ export function DeductContent({ child, onSaved, onManageItems }: QuickActionProp
     <ChildSheetContent
       child={child}
       title={title}
+      isScrollable={false}
       footer={
         <>
           <Button
@@ -70,25 +77,32 @@ export function DeductContent({ child, onSaved, onManageItems }: QuickActionProp
         </>
       }
     >
-      {houseRules.length === 0 ? (
-        <EmptyState
-          isCompact
-          title="No house rules yet"
-          message="Agree on a few together, and they will be listed here."
-        />
-      ) : (
-        <RowGroup>
-          {houseRules.map(({ id, title: reason, icon, amount }) => (
-            <ListRow
-              key={id}
-              title={reason}
-              leading={<IconTile icon={icon} />}
-              trailing={<CoinAmount isSigned amount={-amount} />}
-              onPress={() => submitDeduction({ childId: child.id, houseRuleId: id, reason, amount })}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <ScrollView alwaysBounceVertical={false} style={styles.list} contentContainerStyle={styles.content}>
+        {houseRules.length === 0 ? (
+          <EmptyState
+            isCompact
+            title="No house rules yet"
+            message="Agree on a few together, and they will be listed here."
+          />
+        ) : (
+          <RowGroup>
+            {houseRules.map(({ id, title: reason, icon, amount }) => (
+              <ListRow
+                key={id}
+                title={reason}
+                leading={<IconTile icon={icon} />}
+                trailing={<CoinAmount isSigned amount={-amount} />}
+                onPress={() => submitDeduction({ childId: child.id, houseRuleId: id, reason, amount })}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </ScrollView>
     </ChildSheetContent>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  list: { maxHeight: MAX_LIST_HEIGHT },
+  content: { paddingHorizontal: spacing.lg },
+}));
