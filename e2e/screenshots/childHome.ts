@@ -3,7 +3,6 @@ import { buildDemoFamily } from '../../dev/seeds/demo/demoFamily';
 import { buildStressFamily } from '../../dev/seeds/stressFamily';
 import { copyRewardTemplate, copyTaskTemplate } from '../../dev/seeds/templates';
 import { addDays } from '../../mobile/src/domain/calendar';
-import { THEME_NAMES } from '../../mobile/src/theme/palette';
 import {
   buildChild,
   buildCompletion,
@@ -13,6 +12,7 @@ import {
   buildTransaction,
   TODAY,
 } from '../../mobile/src/testing/builders';
+import { THEME_NAMES } from '../../mobile/src/theme/palette';
 import { captureScreen } from '../support/capture';
 import { getCelebration, getTile, handToChild } from '../support/childHome';
 import { goOffline } from '../support/device';

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import type { Task } from '../../../domain/entities';
 import {
   buildChild,
   buildCompletion,
@@ -89,7 +88,7 @@ describe('ChildTasksScreen', () => {
   it('shows the offline banner', async () => {
     const { setConnected } = await renderChildHome(maya);
 
-    await setConnected(false);
+    setConnected(false);
 
     expect(await screen.findByText('Offline — changes saved')).toBeOnTheScreen();
   });

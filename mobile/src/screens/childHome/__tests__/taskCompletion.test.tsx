@@ -71,7 +71,7 @@ describe('completing a task', () => {
   it('makes a done tile available at midnight, offline and without a restart', async () => {
     const transactions = [buildCompletion(maya, reading)];
     const { services, setConnected } = await renderChildHome(maya, { tasks: [reading], transactions });
-    await setConnected(false);
+    setConnected(false);
     await findButton('Reading time, 5 stars, done today');
 
     services.clock.setTime(`${addDays(TODAY, 1)}T00:00:00Z`);

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { type View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Transaction } from '../../../domain/entities';
 import { useChildHome } from '../ChildHomeProvider';
