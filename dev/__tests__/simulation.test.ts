@@ -39,7 +39,12 @@ it(
   async () => {
     const property = fc.asyncProperty(historyArbitrary, (history) => runHistory(environment, history));
 
-    await fc.assert(property, { numRuns: RUN_COUNT, seed: SEED, unbiased: true, includeErrorInReport: true });
+    await fc.assert(property, {
+      numRuns: RUN_COUNT,
+      seed: SEED,
+      plugins: [fc.unbiased()],
+      includeErrorInReport: true,
+    });
   },
   TIMEOUT_MS,
 );

@@ -56,7 +56,7 @@ export function setUpMemoryServer() {
 
 /** For conflict tests: the tests of a file share one Go server, and each has its own family. */
 export function setUpGoServer() {
-  const { trackServer, installDevice, openDevice } = setUpResources();
+  const { trackServer, openDevice } = setUpResources();
   let server: TestServer;
   beforeAll(async () => {
     server = await startTestServer();

@@ -22,7 +22,7 @@ export interface FaultScope {
   requestCount?: number;
 }
 
-export interface Exchange {
+interface Exchange {
   request: ApiRequest;
   /** The handler's response, whether or not it was delivered. */
   response?: ApiResponse;

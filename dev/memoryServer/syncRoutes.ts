@@ -21,18 +21,30 @@ function storeDecision(store: FamilyStore, change: Schemas['DecideTransactionCha
 function storeChange(store: FamilyStore, change: Change): void {
   const id = getRecordId(change);
   switch (change.type) {
-    case 'saveFamily':
-      return store.updateFamily({ ...change.record, inviteCode: store.family.inviteCode });
-    case 'saveChild':
-      return store.storeRecord(store.children, id, change.record);
-    case 'saveTask':
-      return store.storeRecord(store.tasks, id, change.record);
-    case 'saveReward':
-      return store.storeRecord(store.rewards, id, change.record);
-    case 'saveHouseRule':
-      return store.storeRecord(store.houseRules, id, change.record);
-    case 'decideTransaction':
-      return storeDecision(store, change);
+    case 'saveFamily': {
+      store.updateFamily({ ...change.record, inviteCode: store.family.inviteCode });
+      return;
+    }
+    case 'saveChild': {
+      store.storeRecord(store.children, id, change.record);
+      return;
+    }
+    case 'saveTask': {
+      store.storeRecord(store.tasks, id, change.record);
+      return;
+    }
+    case 'saveReward': {
+      store.storeRecord(store.rewards, id, change.record);
+      return;
+    }
+    case 'saveHouseRule': {
+      store.storeRecord(store.houseRules, id, change.record);
+      return;
+    }
+    case 'decideTransaction': {
+      storeDecision(store, change);
+      return;
+    }
     case 'createTransaction':
       if (!store.transactions.has(id)) store.storeRecord(store.transactions, id, change.record);
   }

@@ -63,14 +63,18 @@ export class Simulation {
         );
       case 'deliverLatePush':
         return this.deliverLatePush(action.requestIndex);
-      case 'togglePartition':
-        return this.togglePartition(device);
+      case 'togglePartition': {
+        this.togglePartition(device);
+        return;
+      }
       case 'restart':
         return device.restart();
       case 'retryFailedChanges':
         return this.retryFailedChanges(device);
-      case 'advanceTime':
-        return this.advanceTime(action.durationMs);
+      case 'advanceTime': {
+        this.advanceTime(action.durationMs);
+        return;
+      }
     }
   }
 

@@ -6,6 +6,7 @@ import {
   updateChild,
 } from '@tallyberry/mobile/src/commands/children';
 import { completeTask } from '@tallyberry/mobile/src/commands/completeTask';
+import type { Command } from '@tallyberry/mobile/src/commands/context';
 import {
   approveTransaction,
   approveTransactions,
@@ -23,7 +24,6 @@ import {
   restoreTask,
   updateTask,
 } from '@tallyberry/mobile/src/commands/tasks';
-import type { Command } from '@tallyberry/mobile/src/commands/context';
 import { RuleError } from '@tallyberry/mobile/src/domain/RuleError';
 import { buildChild, buildTask } from '@tallyberry/mobile/src/testing/builders';
 import fc from 'fast-check';

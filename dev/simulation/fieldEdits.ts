@@ -15,7 +15,7 @@ interface FieldEdit {
 function listFieldEdits(change: Change): FieldEdit[] {
   if (change.type === 'createTransaction' || change.type === 'decideTransaction') return [];
   const { record, changedFields = Object.keys(record) } = change;
-  return Object.entries(record)
+  return Object.entries<unknown>(record)
     .filter(([field]) => changedFields.includes(field) && !DERIVED_FIELDS.includes(field))
     .map(([field, value]) => ({ path: `${record.id}/${field}`, value, time: Date.parse(record.updatedAt) }));
 }
