@@ -3,7 +3,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import { BUILD_DIRECTORY } from '../../dev/paths';
 import { auditAccessibility } from './accessibility';
-import { type ViewportName, VIEWPORTS } from './viewports';
+import { SAFE_AREA_INSETS, type ViewportName, VIEWPORTS } from './viewports';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 const POLL_INTERVAL_MS = 120;
@@ -42,12 +42,16 @@ async function waitForStableDom(page: Page): Promise<void> {
 export async function captureScreen(page: Page, name: string, { minHeight = 0 } = {}): Promise<void> {
   const initialViewport = page.viewportSize() ?? VIEWPORTS['390'];
   const isInitiallyDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const devToolsSession = await page.context().newCDPSession(page);
 
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     for (const viewportName of VIEWPORT_NAMES) {
       const { width, height } = VIEWPORTS[viewportName];
       await page.setViewportSize({ width, height: Math.max(height, minHeight) });
+      await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', {
+        insets: SAFE_AREA_INSETS[viewportName],
+      });
       await waitForStableDom(page);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${name}.${viewportName}.${colorScheme}.png`),
