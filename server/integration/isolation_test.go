@@ -149,3 +149,13 @@ func TestLimitKeyIsScopedToTheFamily(t *testing.T) {
 
 	assert.Equal(t, 5, owner.pullBalance())
 }
+
+func TestFamilyCanBeSavedAfterAnotherFamilyUsesItsIDForARecord(t *testing.T) {
+	t.Parallel()
+	owner := newOwner(t, sharedServer)
+	newOwner(t, sharedServer).pushChanges(saveTask(newTask().with("id", owner.family.ID)))
+
+	actual := listOutcomes(owner.pushChanges(saveFamily(newFamilyRecord(owner.family.ID))))
+
+	assert.Equal(t, []outcome{outcomeOK}, actual)
+}

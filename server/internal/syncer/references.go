@@ -39,7 +39,8 @@ func addReferencesToScope(scope *postgres.PushScope, references []reference) {
 // save, which the device can retry, does not also fail every later change that refers to its record.
 func checkReferences(push *postgres.Push, references []reference) error {
 	for _, reference := range references {
-		if push.ForeignRecordIDs[reference.id] {
+		// A former member knows the family's id, and could give it to a record of another family.
+		if push.ForeignRecordIDs[reference.id] && reference.id != push.Row.ID {
 			return newNotFoundError(reference.field, reference.id)
 		}
 	}
