@@ -66,6 +66,16 @@ func TestThemeChangeDoesNotRestoreAnOldParentPIN(t *testing.T) {
 	})
 }
 
+func TestFamilyEditWithoutASaltKeepsTheStoredSalt(t *testing.T) {
+	t.Parallel()
+	owner := newOwner(t, sharedServer)
+	edit := newFamilyRecord(owner.family.ID).without("parentPinSalt")
+
+	actual := owner.applyChanges(saveFamily(edit)).Family.ParentPinSalt
+
+	assert.Equal(t, "parent salt", actual)
+}
+
 func TestAgeRangeIsMergedAsOneField(t *testing.T) {
 	t.Parallel()
 	runInBothOrders(t, func(t *testing.T, owner *client, pushBoth func(first, second object)) {

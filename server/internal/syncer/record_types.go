@@ -1,6 +1,7 @@
 package syncer
 
 import (
+	"cmp"
 	"fmt"
 	"time"
 
@@ -20,6 +21,8 @@ type recordType[Record any] struct {
 	// validate checks the rules that the OpenAPI schema cannot express.
 	validate       func(Record) error
 	listReferences func(Record) []reference
+	// completeEdit returns edit with the stored value of each omitted field whose default must not be merged.
+	completeEdit func(stored, edit Record) Record
 	// archive replaces the deletion of a record that has transactions, by setting the field named archiveField.
 	archive      func(*Record)
 	archiveField string
@@ -29,6 +32,11 @@ var familyType = &recordType[api.Family]{
 	getTable:  func(push *postgres.Push) *postgres.Table[api.Family] { return push.Families },
 	isDeleted: func(api.Family) bool { return false },
 	validate:  func(record api.Family) error { return family.ValidateTimeZone("record.timeZone", record.TimeZone) },
+	completeEdit: func(stored, edit api.Family) api.Family {
+		// Without its salt, no PIN would match parentPinHash.
+		edit.ParentPinSalt = cmp.Or(edit.ParentPinSalt, stored.ParentPinSalt)
+		return edit
+	},
 }
 
 var childType = &recordType[api.Child]{

@@ -67,7 +67,7 @@ func (s saveRecord[Record]) apply(ctx context.Context, push *postgres.Push, _ uu
 	var saved postgres.Versioned[Record]
 	var err error
 	if exists {
-		saved, err = mergeRecord(stored, s.record, s.changedFields)
+		saved, err = s.mergeEdit(stored)
 	} else {
 		saved, err = newFamilyRecord(s.record, push.Row.ID)
 	}
@@ -88,6 +88,14 @@ func (s saveRecord[Record]) apply(ctx context.Context, push *postgres.Push, _ uu
 		return s.recordType.archiveIfDeleted(ctx, push, s.id)
 	}
 	return nil
+}
+
+func (s saveRecord[Record]) mergeEdit(stored postgres.Versioned[Record]) (postgres.Versioned[Record], error) {
+	edit := s.record
+	if s.recordType.completeEdit != nil {
+		edit = s.recordType.completeEdit(stored.Record, edit)
+	}
+	return mergeRecord(stored, edit, s.changedFields)
 }
 
 func (s saveRecord[Record]) listReferences() []reference {
