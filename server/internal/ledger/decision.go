@@ -5,12 +5,13 @@ import (
 	"tallyberry/server/internal/problem"
 )
 
-var errFulfilled = problem.New(api.ErrorCodeInvalidTransition, "a child cannot withdraw a fulfilled redemption")
+var errFulfilled = problem.New(api.ErrorCodeInvalidTransition, `reversing a fulfilled redemption requires actor "parent"`)
 
 // Decision is an action on a stored transaction.
 type Decision struct {
-	Action        api.DecisionAction
-	IsByChild     bool
+	Action api.DecisionAction
+	// Actor is empty if the device did not name one.
+	Actor         api.Actor
 	DecidedAt     api.Timestamp
 	RejectionNote *string
 }
@@ -39,7 +40,7 @@ func applyDecision(transaction api.Transaction, decision Decision) (api.Transact
 		return rejectTransaction(transaction, decision)
 	case decision.Action == api.DecisionActionUndo:
 		return undoTransaction(transaction, decision)
-	case decision.IsByChild:
+	case decision.Actor == api.ActorChild:
 		return transaction, problem.New(api.ErrorCodeInvalidTransition, "a child cannot %s", decision.Action)
 	case decision.Action == api.DecisionActionApprove:
 		return approveTransaction(transaction, decision)
@@ -65,9 +66,10 @@ func rejectTransaction(transaction api.Transaction, decision Decision) (api.Tran
 		return transaction, nil
 	case transaction.Status == api.TransactionStatusApproved:
 		return transaction, problem.New(api.ErrorCodeAlreadyDecided, "the transaction is already approved")
-	case decision.IsByChild && transaction.FulfilledAt != nil:
+	case decision.Actor != api.ActorParent && transaction.FulfilledAt != nil:
+		// A rejection without an actor can be a child's withdrawal.
 		return transaction, errFulfilled
-	case decision.IsByChild:
+	case decision.Actor == api.ActorChild:
 		return setStatus(transaction, api.TransactionStatusRejected, new(api.StatusReasonWithdrawn), decision), nil
 	default:
 		transaction.RejectionNote = decision.RejectionNote
@@ -79,7 +81,7 @@ func undoTransaction(transaction api.Transaction, decision Decision) (api.Transa
 	switch {
 	case transaction.Status == api.TransactionStatusRejected:
 		return transaction, nil
-	case decision.IsByChild && transaction.FulfilledAt != nil:
+	case decision.Actor == api.ActorChild && transaction.FulfilledAt != nil:
 		return transaction, errFulfilled
 	default:
 		return setStatus(transaction, api.TransactionStatusRejected, new(api.StatusReasonUndone), decision), nil

@@ -10,13 +10,14 @@ import (
 )
 
 var (
-	approval      = Decision{Action: api.DecisionActionApprove}
-	rejection     = Decision{Action: api.DecisionActionReject}
-	undo          = Decision{Action: api.DecisionActionUndo}
-	fulfillment   = Decision{Action: api.DecisionActionFulfill}
-	withdrawal    = Decision{Action: api.DecisionActionReject, IsByChild: true}
-	childUndo     = Decision{Action: api.DecisionActionUndo, IsByChild: true}
-	childApproval = Decision{Action: api.DecisionActionApprove, IsByChild: true}
+	approval        = Decision{Action: api.DecisionActionApprove}
+	rejection       = Decision{Action: api.DecisionActionReject}
+	undo            = Decision{Action: api.DecisionActionUndo}
+	fulfillment     = Decision{Action: api.DecisionActionFulfill}
+	parentRejection = Decision{Action: api.DecisionActionReject, Actor: api.ActorParent}
+	withdrawal      = Decision{Action: api.DecisionActionReject, Actor: api.ActorChild}
+	childUndo       = Decision{Action: api.DecisionActionUndo, Actor: api.ActorChild}
+	childApproval   = Decision{Action: api.DecisionActionApprove, Actor: api.ActorChild}
 
 	pendingRedemption   = newTransaction(redeem, -5, withStatus(pending), withReason("out_of_stock"))
 	fulfilledRedemption = newTransaction(redeem, -5, withStatus(pending), withFulfillment)
@@ -34,7 +35,7 @@ func TestDecisionChangesTheStatus(t *testing.T) {
 	}{
 		"approve pending":           {pendingRedemption, approval, "approved"},
 		"reject pending":            {pendingRedemption, rejection, "rejected"},
-		"reject fulfilled":          {fulfilledRedemption, rejection, "rejected"},
+		"parent rejects fulfilled":  {fulfilledRedemption, parentRejection, "rejected"},
 		"withdraw pending":          {pendingRedemption, withdrawal, "rejected/withdrawn"},
 		"undo pending":              {pendingRedemption, undo, "rejected/undone"},
 		"undo approved":             {approvedRedemption, undo, "rejected/undone"},
@@ -88,6 +89,7 @@ func TestDecisionIsRefusedAndLeavesTheTotals(t *testing.T) {
 		"approve above the balance": {pendingRedemption, approval, "insufficient_balance"},
 		"undo spent earning":        {newTransaction(earn, 5), undo, "insufficient_balance"},
 		"withdraw fulfilled":        {fulfilledRedemption, withdrawal, "invalid_transition"},
+		"withdraw without an actor": {fulfilledRedemption, rejection, "invalid_transition"},
 		"child undoes fulfilled":    {fulfilledRedemption, childUndo, "invalid_transition"},
 		"child approves":            {pendingRedemption, childApproval, "invalid_transition"},
 		"fulfill rejected":          {rejectedRedemption, fulfillment, "invalid_transition"},

@@ -21,11 +21,9 @@ func parseDecideTransaction(validJSON []byte) (operation, error) {
 	if err := json.Unmarshal(validJSON, &body); err != nil {
 		return nil, err
 	}
-	decision := ledger.Decision{
-		Action:        body.Action,
-		IsByChild:     body.Actor != nil && *body.Actor == api.ActorChild,
-		DecidedAt:     body.DecidedAt,
-		RejectionNote: body.RejectionNote,
+	decision := ledger.Decision{Action: body.Action, DecidedAt: body.DecidedAt, RejectionNote: body.RejectionNote}
+	if body.Actor != nil {
+		decision.Actor = *body.Actor
 	}
 	return decideTransaction{transactionID: body.TransactionID, decision: decision}, nil
 }
