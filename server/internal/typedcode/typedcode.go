@@ -24,10 +24,10 @@ func Generate(length int) string {
 	return string(code)
 }
 
-// Normalize removes whitespace and hyphens from input and converts it to upper case.
+// Normalize removes whitespace, hyphens and invisible format characters from input and converts it to upper case.
 func Normalize(input string) string {
 	return strings.Map(func(character rune) rune {
-		if unicode.In(character, unicode.White_Space, unicode.Dash) {
+		if unicode.In(character, unicode.White_Space, unicode.Dash, unicode.Cf) {
 			return -1
 		}
 		return unicode.ToUpper(character)

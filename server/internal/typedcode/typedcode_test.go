@@ -28,3 +28,10 @@ func TestNormalizeRemovesTheDashesAndSpacesOfPhoneKeyboards(t *testing.T) {
 
 	assert.Equal(t, "ABCDEFGH", actual)
 }
+
+func TestNormalizeRemovesTheFormatCharactersOfPastedText(t *testing.T) {
+	t.Parallel()
+	actual := Normalize("\u200eABCD\u200bEFGH")
+
+	assert.Equal(t, "ABCDEFGH", actual)
+}
