@@ -7,6 +7,7 @@ info:
 
     - Errors are RFC 9457 problem documents with a stable `code`.
     - A request body is at most 1 MiB. Unknown properties are ignored.
+    - An empty query parameter counts as omitted.
     - Names, titles and notes (`x-trim`) are trimmed, and their lengths count Unicode code points.
     - A request may omit a property that has a default, or send null for it. A response always includes it.
     - A property marked `x-server-owned` is ignored in a request and always present in a response.
@@ -257,7 +258,9 @@ paths:
         - $ref: '#/components/parameters/FamilyIdQuery'
         - name: since
           in: query
-          description: The `cursor` of the previous pull. Omitted on a device's first pull.
+          description: |
+            The `cursor` of the previous pull. Omitted on a device's first pull. An ISO 8601 date, or a time without
+            seconds or an offset, is also accepted, with UTC as the default offset.
           schema: { type: string, format: date-time }
         - name: timeoutSeconds
           in: query
@@ -532,7 +535,7 @@ components:
         timeZone: { $ref: '#/components/schemas/TimeZone' }
         inviteCode: { type: string, description: Set by the server., x-server-owned: true }
         parentPinHash: { $ref: '#/components/schemas/PinHash' }
-        parentPinSalt: { type: string, maxLength: 128, default: '' }
+        parentPinSalt: { type: string, maxLength: 128, default: '', description: Empty keeps the stored salt. }
         kioskEnabled: { type: boolean }
         createdAt: { type: string, format: date-time, description: Set by the server., x-server-owned: true }
         updatedAt: { type: string, format: date-time }
@@ -788,7 +791,9 @@ components:
         transactionId: { type: string, format: uuid }
         action: { $ref: '#/components/schemas/DecisionAction' }
         actor:
-          description: Omitted means `parent`. A child's `reject` is stored with the reason `withdrawn`.
+          description: |
+            A child's `reject` is stored with the reason `withdrawn`. Omitted means `parent`, except that rejecting
+            a fulfilled redemption requires it.
           allOf: [{ $ref: '#/components/schemas/Actor' }]
         decidedAt: { type: string, format: date-time }
         rejectionNote: { type: string, x-trim: true, maxLength: 200, nullable: true }

@@ -1,12 +1,15 @@
 package integration
 
 import (
+	"net/http"
 	"slices"
 	"sync/atomic"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+
+	"tallyberry/server/api"
 )
 
 func (c *client) addEarnings(count int) {
@@ -60,6 +63,31 @@ func TestPullReturnsOnlyWhatChangedAfterTheCursor(t *testing.T) {
 	actual := owner.pullSince(cursor).Records
 
 	assert.Equal(t, expected, actual)
+}
+
+func TestSinceAcceptsEachISOForm(t *testing.T) {
+	t.Parallel()
+	owner := newOwner(t, sharedServer)
+	owner.setLastChangedAt("2099-12-31T23:59:59.999999Z")
+	owner.addTask()
+	expected := owner.applyChanges(saveTask(newTask()))
+
+	for _, since := range []string{
+		"2100-01-01", "2100-01-01T00:00", "2100-01-01T00:00Z", "2100-01-01T00:00:00", "2100-01-01t00:00:00.000z",
+		"2100-01-01T01:00:00%2B01:00", "2100-01-01T01:00:00+01:00", "2099-12-31T19:00:00-0500",
+		"2099-12-31T19:00:00-05", "21000101T000000Z",
+	} {
+		assert.Equal(t, expected, owner.pullSince(since).Records, since)
+	}
+}
+
+func TestEmptyQueryParametersCountAsOmitted(t *testing.T) {
+	t.Parallel()
+	owner := newOwner(t, sharedServer)
+
+	received := owner.send(http.MethodGet, "/sync/pull?since=&timeoutSeconds=&familyId=", nil)
+
+	assert.Equal(t, owner.pullFirstPage(), decodeSuccess[api.PullResponse](t, received))
 }
 
 func TestPullReturnsAnEditFromADeviceWhoseClockIsBehind(t *testing.T) {

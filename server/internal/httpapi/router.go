@@ -60,7 +60,7 @@ func NewHandler(services Services, options Options) (http.Handler, error) {
 	if len(options.CORSAllowedOrigins) > 0 {
 		router.Use(allowOrigins(options.CORSAllowedOrigins))
 	}
-	router.Use(resolveClientAddress(options.TrustedProxies))
+	router.Use(resolveClientAddress(options.TrustedProxies), normalizeQuery)
 	router.NotFound(respondWithError(problem.New(api.ErrorCodeNotFound, "no route has this path")))
 	router.MethodNotAllowed(respondWithError(problem.New(api.ErrorCodeMethodNotAllowed, "the route has no such method")))
 
