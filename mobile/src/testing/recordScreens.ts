@@ -1,12 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderApp, type AppOptions } from './renderApp';
 import { pressButton } from './userActions';
-
-export async function renderTab(tabName: string, options: AppOptions) {
-  const app = await renderApp(options);
-  await app.user.press(screen.getByRole('tab', { name: tabName }));
-  return app;
-}
 
 export function waitForEditorToClose(): Promise<void> {
   return waitFor(() => expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen());

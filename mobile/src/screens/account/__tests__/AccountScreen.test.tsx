@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { buildMember } from '../../../testing/builders';
 import { buildProblem } from '../../../testing/mockApi';
 import type { AppOptions } from '../../../testing/renderApp';
-import { renderSettings } from '../../../testing/renderSettings';
+import { renderTab } from '../../../testing/renderTab';
 import { fillFields, pressButton } from '../../../testing/userActions';
 
 async function renderAccount(options?: AppOptions) {
-  const app = await renderSettings(options);
+  const app = await renderTab('Settings', options);
   await pressButton('Account');
   return app;
 }

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { Child } from '../../../domain/entities';
 import { buildChild, TODAY } from '../../../testing/builders';
-import { renderSettings } from '../../../testing/renderSettings';
+import { renderTab } from '../../../testing/renderTab';
 import { pressButton, selectOption } from '../../../testing/userActions';
 
 const maya = buildChild();
@@ -9,7 +9,7 @@ const leo = buildChild({ name: 'Leo' });
 const pauses = [{ startDate: TODAY, endDate: '2027-01-20' }];
 
 async function openChildren(children: Child[]) {
-  await renderSettings({ children });
+  await renderTab('Settings', { children });
   await pressButton(/^Children/);
 }
 

@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildChild, buildTransaction } from '../../../testing/builders';
-import { renderSettings } from '../../../testing/renderSettings';
+import { renderTab } from '../../../testing/renderTab';
 import { pressButton } from '../../../testing/userActions';
 
 const maya = buildChild();
 const ONE_BONUS = { children: [maya], transactions: [buildTransaction(maya)] };
 
 it('shares the ledger as a dated CSV file', async () => {
-  const { services } = await renderSettings(ONE_BONUS);
+  const { services } = await renderTab('Settings', ONE_BONUS);
 
   await pressButton(/^Export history/);
 
@@ -20,7 +20,7 @@ it('shares the ledger as a dated CSV file', async () => {
 });
 
 it('shares nothing when the ledger is empty', async () => {
-  const { services } = await renderSettings();
+  const { services } = await renderTab('Settings');
 
   await pressButton(/^Export history/);
 
@@ -29,7 +29,7 @@ it('shares nothing when the ledger is empty', async () => {
 });
 
 it('is disabled until the share sheet closes', async () => {
-  const { services } = await renderSettings(ONE_BONUS);
+  const { services } = await renderTab('Settings', ONE_BONUS);
   const closeShareSheet = jest.fn();
   services.shareFile.mockReturnValue(new Promise((resolve) => closeShareSheet.mockImplementation(resolve)));
   await pressButton(/^Export history/);
@@ -43,7 +43,7 @@ it('is disabled until the share sheet closes', async () => {
 });
 
 it('reports a failure and succeeds on the next try', async () => {
-  const { services } = await renderSettings(ONE_BONUS);
+  const { services } = await renderTab('Settings', ONE_BONUS);
   services.shareFile.mockRejectedValueOnce(new Error('ENOSPC'));
   await pressButton(/^Export history/);
   await screen.findByText(/^The export didn't work/);

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import type { HouseRule } from '../../../domain/entities';
 import { MAX_RECORD_COUNT } from '../../../domain/limits';
 import { buildHouseRule } from '../../../testing/builders';
-import { renderTab, saveEditor } from '../../../testing/recordScreens';
+import { saveEditor } from '../../../testing/recordScreens';
+import { renderTab } from '../../../testing/renderTab';
 import { fillFields, pressButton } from '../../../testing/userActions';
 
 async function renderHouseRules(houseRules: HouseRule[] = []) {

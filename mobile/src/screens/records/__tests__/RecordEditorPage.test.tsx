@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { listQueuedChanges } from '../../../database/changeQueue';
 import { taskRepository } from '../../../database/records';
 import { buildChild, buildCompletion, buildTask } from '../../../testing/builders';
-import { renderTab, saveEditor, waitForEditorToClose } from '../../../testing/recordScreens';
-import { fillFields, pressButton } from '../../../testing/userActions';
+import { saveEditor, waitForEditorToClose } from '../../../testing/recordScreens';
 import type { AppOptions } from '../../../testing/renderApp';
+import { renderTab } from '../../../testing/renderTab';
+import { fillFields, pressButton } from '../../../testing/userActions';
 
 const maya = buildChild();
 const task = buildTask({ childIds: [maya.id] });

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { rewardRepository } from '../../../database/records';
 import type { Reward } from '../../../domain/entities';
 import { buildChild, buildRedemption, buildReward } from '../../../testing/builders';
-import { renderTab, saveEditor } from '../../../testing/recordScreens';
+import { saveEditor } from '../../../testing/recordScreens';
+import { renderTab } from '../../../testing/renderTab';
 import {
   fillFields,
   pressButton,

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { rewardRepository } from '../../../database/records';
 import type { Reward } from '../../../domain/entities';
 import { buildChild, buildReward } from '../../../testing/builders';
-import { moveRow, renderTab, saveEditor } from '../../../testing/recordScreens';
+import { moveRow, saveEditor } from '../../../testing/recordScreens';
+import { renderTab } from '../../../testing/renderTab';
 import { pressButton, selectOption } from '../../../testing/userActions';
 
 const maya = buildChild({ name: 'Maya' });

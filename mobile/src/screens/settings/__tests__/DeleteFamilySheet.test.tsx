@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildProblem } from '../../../testing/mockApi';
-import { renderSettings } from '../../../testing/renderSettings';
+import { renderTab } from '../../../testing/renderTab';
 import { fillFields, pressButton } from '../../../testing/userActions';
 
 async function submitDeletion(): Promise<void> {
@@ -10,7 +10,7 @@ async function submitDeletion(): Promise<void> {
 }
 
 it('offers the export first', async () => {
-  await renderSettings();
+  await renderTab('Settings');
 
   await pressButton('Delete family');
 
@@ -19,7 +19,7 @@ it('offers the export first', async () => {
 });
 
 it('returns to Family setup once the family is deleted', async () => {
-  const { api, family } = await renderSettings();
+  const { api, family } = await renderTab('Settings');
   api.handleRoute('POST /auth/verify', () => ({ status: 204 }));
   api.handleRoute(`DELETE /families/${family.id}`, () => ({ status: 204 }));
 
@@ -29,7 +29,7 @@ it('returns to Family setup once the family is deleted', async () => {
 });
 
 it('deletes nothing when the password is wrong', async () => {
-  const { api, family } = await renderSettings();
+  const { api, family } = await renderTab('Settings');
   const handleDeletion = jest.fn(() => ({ status: 204 }));
   api.handleRoute('POST /auth/verify', () => buildProblem(401, 'invalid_credentials'));
   api.handleRoute(`DELETE /families/${family.id}`, handleDeletion);

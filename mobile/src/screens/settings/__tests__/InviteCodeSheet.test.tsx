@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderSettings } from '../../../testing/renderSettings';
+import { renderTab } from '../../../testing/renderTab';
 import { pressButton } from '../../../testing/userActions';
 
 async function replaceInviteCode(): Promise<void> {
@@ -9,7 +9,7 @@ async function replaceInviteCode(): Promise<void> {
 }
 
 it('copies the code', async () => {
-  const { services } = await renderSettings({ family: { inviteCode: 'ABCD2345' } });
+  const { services } = await renderTab('Settings', { family: { inviteCode: 'ABCD2345' } });
 
   await pressButton('Invite code');
   await pressButton('Copy code');
@@ -19,7 +19,7 @@ it('copies the code', async () => {
 });
 
 it('says so when copying fails', async () => {
-  const { services } = await renderSettings();
+  const { services } = await renderTab('Settings');
   services.copyText.mockRejectedValue(new Error('the clipboard is unavailable'));
 
   await pressButton('Invite code');
@@ -29,7 +29,7 @@ it('says so when copying fails', async () => {
 });
 
 it('shows the new code after replacing it', async () => {
-  const { api, family } = await renderSettings();
+  const { api, family } = await renderTab('Settings');
   const updatedFamily = { ...family, inviteCode: 'WXYZ6789' };
   api.handleRoute(`POST /families/${family.id}/invite/regenerate`, () => {
     api.sendRecords({ family: updatedFamily });
@@ -42,7 +42,7 @@ it('shows the new code after replacing it', async () => {
 });
 
 it('cannot replace the code offline', async () => {
-  const { setConnected } = await renderSettings();
+  const { setConnected } = await renderTab('Settings');
   setConnected(false);
 
   await replaceInviteCode();

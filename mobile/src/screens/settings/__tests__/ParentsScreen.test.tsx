@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildMember } from '../../../testing/builders';
-import { renderSettings } from '../../../testing/renderSettings';
+import { renderTab } from '../../../testing/renderTab';
 import { pressButton } from '../../../testing/userActions';
 
 const coparent = buildMember({ displayName: 'Jo' });
 
 it('shows the email of a parent who has no name', async () => {
-  await renderSettings({ members: [buildMember({ displayName: '', email: 'sam@example.com' })] });
+  await renderTab('Settings', { members: [buildMember({ displayName: '', email: 'sam@example.com' })] });
 
   await pressButton('Parents');
 
@@ -14,7 +14,7 @@ it('shows the email of a parent who has no name', async () => {
 });
 
 it('removes another parent', async () => {
-  const { api, family } = await renderSettings({ members: [coparent] });
+  const { api, family } = await renderTab('Settings', { members: [coparent] });
   api.handleRoute(`DELETE /families/${family.id}/members/${coparent.uid}`, () => ({ status: 204 }));
 
   await pressButton('Parents');
@@ -25,7 +25,7 @@ it('removes another parent', async () => {
 });
 
 it('returns to Family setup after leaving', async () => {
-  const { api, family, parent } = await renderSettings({ members: [coparent] });
+  const { api, family, parent } = await renderTab('Settings', { members: [coparent] });
   api.handleRoute(`DELETE /families/${family.id}/members/${parent.uid}`, () => ({ status: 204 }));
 
   await pressButton('Parents');
@@ -36,7 +36,7 @@ it('returns to Family setup after leaving', async () => {
 });
 
 it('warns before leaving that an unsynced change would be lost', async () => {
-  const { user, setConnected } = await renderSettings({
+  const { user, setConnected } = await renderTab('Settings', {
     members: [coparent],
     family: { kioskEnabled: true },
   });
@@ -50,7 +50,7 @@ it('warns before leaving that an unsynced change would be lost', async () => {
 });
 
 it('tells the only parent why they cannot leave', async () => {
-  await renderSettings();
+  await renderTab('Settings');
 
   await pressButton('Parents');
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { findFamily } from '../../../database/records';
 import { buildChild, hashText } from '../../../testing/builders';
 import { buildProblem } from '../../../testing/mockApi';
-import { renderSettings } from '../../../testing/renderSettings';
+import { renderTab } from '../../../testing/renderTab';
 import { fillFields, pressButton, selectOption } from '../../../testing/userActions';
 
 async function renameFamily(name: string): Promise<void> {
@@ -13,7 +13,7 @@ async function renameFamily(name: string): Promise<void> {
 
 describe('family name', () => {
   it('changes while offline', async () => {
-    const { setConnected } = await renderSettings();
+    const { setConnected } = await renderTab('Settings');
     setConnected(false);
 
     await renameFamily('The Lees');
@@ -22,7 +22,7 @@ describe('family name', () => {
   });
 
   it('has at most 40 characters', async () => {
-    await renderSettings();
+    await renderTab('Settings');
 
     await renameFamily('a'.repeat(41));
 
@@ -30,7 +30,7 @@ describe('family name', () => {
   });
 
   it('asks before an edit is discarded', async () => {
-    await renderSettings();
+    await renderTab('Settings');
     await pressButton('Family name');
     await fillFields({ 'Family name': 'The Lees' });
 
@@ -42,7 +42,7 @@ describe('family name', () => {
 
 describe('currency', () => {
   it('changes to a preset with its singular', async () => {
-    const { readDatabase } = await renderSettings();
+    const { readDatabase } = await renderTab('Settings');
 
     await pressButton('Currency');
     await selectOption('Points');
@@ -56,7 +56,7 @@ describe('currency', () => {
   });
 
   it('previews the derived singular of a custom name', async () => {
-    await renderSettings();
+    await renderTab('Settings');
 
     await pressButton('Currency');
     await selectOption('Custom');
@@ -66,7 +66,7 @@ describe('currency', () => {
   });
 
   it('keeps a custom name while a preset is tried', async () => {
-    await renderSettings({ family: { currencyName: 'acorns', currencySingular: null } });
+    await renderTab('Settings', { family: { currencyName: 'acorns', currencySingular: null } });
 
     await pressButton('Currency');
     await selectOption('Stars');
@@ -77,7 +77,7 @@ describe('currency', () => {
 });
 
 it('applies a theme as soon as it is chosen', async () => {
-  await renderSettings();
+  await renderTab('Settings');
 
   await pressButton('Theme');
   await selectOption('Forest');
@@ -86,7 +86,7 @@ it('applies a theme as soon as it is chosen', async () => {
 });
 
 it('keeps the appearance after a restart', async () => {
-  const { user, restartApp } = await renderSettings();
+  const { user, restartApp } = await renderTab('Settings');
   await pressButton('Appearance');
   await selectOption('Dark');
 
@@ -97,7 +97,7 @@ it('keeps the appearance after a restart', async () => {
 });
 
 it('changes the time zone to a search result', async () => {
-  const { readDatabase } = await renderSettings();
+  const { readDatabase } = await renderTab('Settings');
 
   await pressButton('Time zone');
   await fillFields({ 'Search for a city or country': 'japan' });
@@ -108,7 +108,7 @@ it('changes the time zone to a search result', async () => {
 });
 
 it('changes the parent PIN', async () => {
-  const { readDatabase } = await renderSettings();
+  const { readDatabase } = await renderTab('Settings');
 
   await pressButton('Change parent PIN');
   await fillFields({ 'New PIN': '013579', 'Repeat PIN': '013579' });
@@ -121,7 +121,7 @@ it('changes the parent PIN', async () => {
 
 describe('kiosk switch', () => {
   it('opens the profile picker when switched on', async () => {
-    const { user } = await renderSettings({ children: [buildChild({ name: 'Maya' })] });
+    const { user } = await renderTab('Settings', { children: [buildChild({ name: 'Maya' })] });
 
     await user.press(screen.getByRole('switch', { name: 'Kiosk mode' }));
 
@@ -130,7 +130,7 @@ describe('kiosk switch', () => {
   });
 
   it('disables kiosk for the family when switched off', async () => {
-    const { user, readDatabase } = await renderSettings({ family: { kioskEnabled: true } });
+    const { user, readDatabase } = await renderTab('Settings', { family: { kioskEnabled: true } });
 
     await user.press(screen.getByRole('switch', { name: 'Kiosk mode' }));
 
@@ -140,7 +140,7 @@ describe('kiosk switch', () => {
 });
 
 it('counts failed changes beside Sync status', async () => {
-  const { api } = await renderSettings();
+  const { api } = await renderTab('Settings');
   api.handleRoute('POST /sync/push', () => buildProblem(400, 'invalid_request'));
 
   await renameFamily('The Lees');
@@ -151,7 +151,7 @@ it('counts failed changes beside Sync status', async () => {
 it.each(['Children', 'House rules', 'Parents', 'Sync status', 'Privacy', 'Account'])(
   'opens %s',
   async (title) => {
-    await renderSettings();
+    await renderTab('Settings');
 
     await pressButton(title);
 
@@ -161,7 +161,7 @@ it.each(['Children', 'House rules', 'Parents', 'Sync status', 'Privacy', 'Accoun
 
 describe('signing out', () => {
   it("erases the device's data", async () => {
-    const { readDatabase } = await renderSettings();
+    const { readDatabase } = await renderTab('Settings');
 
     await pressButton('Sign out');
     await pressButton('Yes, sign out');
@@ -171,7 +171,7 @@ describe('signing out', () => {
   });
 
   it('says beforehand that a change has not synced', async () => {
-    const { setConnected } = await renderSettings();
+    const { setConnected } = await renderTab('Settings');
     setConnected(false);
     await renameFamily('The Lees');
 
@@ -181,7 +181,7 @@ describe('signing out', () => {
   });
 
   it('says afterwards that unsynced changes were kept', async () => {
-    const { setConnected } = await renderSettings();
+    const { setConnected } = await renderTab('Settings');
     setConnected(false);
     await renameFamily('The Lees');
 

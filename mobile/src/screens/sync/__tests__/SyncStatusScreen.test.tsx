@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildChild, buildCompletion, buildTask } from '../../../testing/builders';
 import { renderApp } from '../../../testing/renderApp';
-import { renderSettings } from '../../../testing/renderSettings';
+import { renderTab } from '../../../testing/renderTab';
 import { completeTaskForChild } from '../../../testing/syncActions';
 import { pressButton } from '../../../testing/userActions';
 
@@ -10,7 +10,7 @@ const reading = buildTask({ childIds: [maya.id] });
 const seed = { children: [maya], tasks: [reading] };
 
 async function renderSyncStatus() {
-  const app = await renderSettings();
+  const app = await renderTab('Settings');
   await pressButton(/^Sync status/);
   await screen.findByText('All up to date');
   return app;

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { taskRepository } from '../../../database/records';
 import { findTurnChild } from '../../../domain/assignment';
 import { buildChild, buildTask, TODAY } from '../../../testing/builders';
-import { renderTab, saveEditor } from '../../../testing/recordScreens';
+import { saveEditor } from '../../../testing/recordScreens';
+import { renderTab } from '../../../testing/renderTab';
 import {
   fillFields,
   pressButton,

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { taskRepository } from '../../../database/records';
 import type { Task } from '../../../domain/entities';
 import { buildChild, buildCompletion, buildTask } from '../../../testing/builders';
-import { moveRow, renderTab } from '../../../testing/recordScreens';
+import { moveRow } from '../../../testing/recordScreens';
+import { renderTab } from '../../../testing/renderTab';
 import { pressButton, selectOption } from '../../../testing/userActions';
 
 const maya = buildChild({ name: 'Maya' });
