@@ -52,6 +52,6 @@ const useStyles = createStyles(({ colors, layout, spacing }) => ({
     backgroundColor: colors.surface,
   },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: layout.formMaxWidth, paddingHorizontal: spacing.xs },
-  tab: { flexGrow: 1, alignItems: 'center', gap: 2, minWidth: '20%', paddingVertical: spacing.sm },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   label: { fontSize: 12, lineHeight: 16 },
 }));

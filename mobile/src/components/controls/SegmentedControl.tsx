@@ -33,7 +33,8 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, options.length <= MAX_EQUAL_WIDTH_COUNT && styles.equalWidth]}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            {/* On Android, a collapsed view that gains a background loses its border radius. */}
+            <View collapsable={false} style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
                 variant="smallLabel"
                 color={isSelected ? 'primary' : 'textSecondary'}

@@ -99,7 +99,11 @@ function DayCell({ date, minDate, value, onChange }: MonthCalendarProps & { date
       onPress={() => onChange(date)}
       style={styles.cell}
     >
-      <View style={[styles.disc, isHighlighted && styles.highlightedDisc, isSelected && styles.selectedDisc]}>
+      {/* On Android, a collapsed view that gains a background loses its border radius. */}
+      <View
+        collapsable={false}
+        style={[styles.disc, isHighlighted && styles.highlightedDisc, isSelected && styles.selectedDisc]}
+      >
         <Text variant="label" color={isSelected ? 'onPrimary' : unselectedColor} maxFontSizeMultiplier={1.3}>
           {formatDate(date, 'd')}
         </Text>

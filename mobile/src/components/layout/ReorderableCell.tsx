@@ -24,7 +24,8 @@ export function ReorderableCell({
 }: ReorderableCellProps) {
   const styles = useStyles();
   return (
-    <View style={isDragged && styles.dragged}>
+    // A collapsed view would be created when the drag starts, which detaches the handle during the touch.
+    <View collapsable={false} style={isDragged && styles.dragged}>
       <RowCardCell isFirst={isFirst} isLast={isLast}>
         <View style={styles.row}>
           <View style={styles.content}>{children}</View>

@@ -34,7 +34,8 @@ export function IdleLogout({ warningTitle, onTimeout, children }: IdleLogoutProp
 
   return (
     <View onTouchStart={handleTouch} onPointerDown={handleTouch} style={styles.fill}>
-      <View aria-hidden={isWarning} style={styles.fill}>
+      {/* Hiding a collapsed view would reattach its native children, which dismisses an open sheet. */}
+      <View collapsable={false} aria-hidden={isWarning} style={styles.fill}>
         <ModalOverlayContext value={warning}>{children}</ModalOverlayContext>
       </View>
       {warning}
