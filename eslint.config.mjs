@@ -25,6 +25,16 @@ const layerZones = Object.entries(FORBIDDEN_LAYERS).map(([layer, forbiddenLayers
   message: `${layer}/ must not import ${forbiddenLayers.join(', ')}.`,
 }));
 
+const MISSING_INTL_APIS = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+].map((property) => ({ object: 'Intl', property, message: 'Hermes does not implement it.' }));
+
 export default defineConfig(
   globalIgnores(['**/build/', '**/.expo/', '*/android/', '*/ios/', 'mobile/src/api/schema.ts']),
   expoConfig,
@@ -61,6 +71,7 @@ export default defineConfig(
     files: ['mobile/src/**'],
     ignores: ['**/__tests__/**'],
     rules: {
+      'no-restricted-properties': ['error', ...MISSING_INTL_APIS],
       'import/no-restricted-paths': [
         'error',
         { basePath: `${import.meta.dirname}/mobile/src`, zones: layerZones },
