@@ -8,17 +8,21 @@ import { CrashScreen } from './screens/startup/CrashScreen';
 import { ErrorBoundary } from './screens/startup/ErrorBoundary';
 import { ServicesContext } from './services/ServicesContext';
 import type { Services } from './services/types';
+import { NEUTRAL_COLORS } from './theme/palette';
 import { useAppFonts } from './theme/useAppFonts';
+import { useSystemColorScheme } from './theme/useSystemColorScheme';
 
 export function App({ services }: { services: Services }) {
   const areFontsReady = useAppFonts();
+  const colorScheme = useSystemColorScheme();
   const { runtime, hasFailed, loadRuntime } = useRuntimeLoader(services);
 
   // The native splash screen stays until the first view is rendered.
   if (!areFontsReady || (!runtime && !hasFailed)) return null;
 
   return (
-    <GestureHandlerRootView>
+    // The splash screen's colour, which shows until the navigator has read the database.
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: NEUTRAL_COLORS[colorScheme].background }}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
