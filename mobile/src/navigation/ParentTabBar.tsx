@@ -33,7 +33,14 @@ export function ParentTabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={styles.tab}
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-              <Text variant="caption" color={color} maxFontSizeMultiplier={1.1} style={styles.label}>
+              <Text
+                adjustsFontSizeToFit
+                variant="caption"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+                style={styles.label}
+              >
                 {name}
               </Text>
             </Touchable>
@@ -51,7 +58,7 @@ const useStyles = createStyles(({ colors, layout, spacing }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: layout.formMaxWidth, paddingHorizontal: spacing.xs },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: layout.formMaxWidth },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   label: { fontSize: 12, lineHeight: 16 },
 }));

@@ -7,7 +7,7 @@ import type { Services } from '../services/types';
 import { createSyncLoop } from '../sync/syncLoop';
 import { loadDeviceSettings } from './deviceSettings';
 
-export type RuntimeServices = Pick<
+type RuntimeServices = Pick<
   Services,
   'apiUrl' | 'openConnection' | 'secureStore' | 'settingsStore' | 'clock' | 'crypto'
 >;

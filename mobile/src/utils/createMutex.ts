@@ -1,4 +1,4 @@
-export type RunExclusive = <Result>(operation: () => Promise<Result>) => Promise<Result>;
+type RunExclusive = <Result>(operation: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs operations one at a time, in the order of the calls. */
 export function createMutex(): RunExclusive {
