@@ -11,18 +11,20 @@ import { ParentPinScreen } from '../screens/kiosk/ParentPinScreen';
 import { ProfilePickerScreen } from '../screens/kiosk/ProfilePickerScreen';
 import { useServices } from '../services/ServicesContext';
 import type { ChildModeStackParamList } from './types';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createNativeStackNavigator<ChildModeStackParamList>();
 
 /** Opens on the first screen that exists for the status. Its state is never stored, so a restart locks a profile. */
 export function ChildModeNavigator({ childMode }: { childMode: ChildMode }) {
+  const screenOptions = useStackScreenOptions();
   const { keepScreenAwake } = useServices();
   const status = getChildModeStatus(childMode, useFamily(), useActiveChildren());
 
   useEffect(() => (status === 'kiosk' ? keepScreenAwake() : undefined), [status, keepScreenAwake]);
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
+    <Stack.Navigator screenOptions={{ ...screenOptions, animation: 'fade' }}>
       {status === 'kiosk' && (
         <>
           <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />

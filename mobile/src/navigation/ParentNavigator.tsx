@@ -16,13 +16,15 @@ import { TaskEditorScreen } from '../screens/tasks/TaskEditorScreen';
 import { SyncStatusScreen } from '../screens/sync/SyncStatusScreen';
 import { ParentTabs } from './ParentTabs';
 import type { ParentStackParamList } from './types';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createNativeStackNavigator<ParentStackParamList>();
 
 export function ParentNavigator() {
+  const screenOptions = useStackScreenOptions();
   return (
     <PageBannerContext value={<ConnectionBanner audience="parent" />}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={ParentTabs} />
         <Stack.Screen name="Approvals" component={ApprovalsScreen} />
         <Stack.Screen name="Children" component={ChildrenScreen} />
