@@ -1,7 +1,7 @@
 import { enqueueChanges } from '../database/changeQueue';
 import type { ListRepository, Repository } from '../database/repository';
 import { formatTimestamp } from '../domain/calendar';
-import { pickChangedFields } from '../domain/drafts';
+import { expandFieldGroups, pickChangedFields } from '../domain/drafts';
 import type { Change } from '../domain/entities';
 import { getNextSortIndex, mergeOrder } from '../domain/ordering';
 import { RuleError } from '../domain/RuleError';
@@ -11,7 +11,7 @@ type SaveChange = Extract<Change, { type: `save${string}` }>;
 type EditableRecord = SaveChange['record'];
 type ListRecord = Extract<EditableRecord, { deleted: boolean }>;
 
-export interface RecordType<Entity> {
+interface RecordType<Entity> {
   repository: Repository<Entity>;
   changeType: SaveChange['type'];
 }
@@ -28,20 +28,6 @@ export interface RecordEdit<Draft> {
   id: string;
   /** Only what the user changed: a listed field overwrites a co-parent's earlier edit of it. */
   fields: Partial<Draft>;
-}
-
-/** Fields that are valid only together, so that the server must merge them as one. */
-const FIELD_GROUPS = [
-  ['minAge', 'maxAge'],
-  ['pinHash', 'pinSalt'],
-  ['parentPinHash', 'parentPinSalt'],
-  ['currencyName', 'currencySingular'],
-];
-
-function expandFieldGroups(fields: string[]): string[] {
-  return [
-    ...new Set(fields.flatMap((field) => FIELD_GROUPS.find((group) => group.includes(field)) ?? field)),
-  ];
 }
 
 async function saveRecord<Entity extends EditableRecord>(

@@ -36,14 +36,29 @@ export const REWARD_DEFAULTS: Omit<RewardDraft, 'title' | 'icon'> = {
   templateId: null,
 };
 
-/** The fields of `edited` whose values differ from those of `original`. */
+/** Fields that are valid only together, so that two edits must never each supply a part. */
+const FIELD_GROUPS = [
+  ['minAge', 'maxAge'],
+  ['pinHash', 'pinSalt'],
+  ['parentPinHash', 'parentPinSalt'],
+  ['currencyName', 'currencySingular'],
+];
+
+export function expandFieldGroups(fields: string[]): string[] {
+  return [
+    ...new Set(fields.flatMap((field) => FIELD_GROUPS.find((group) => group.includes(field)) ?? field)),
+  ];
+}
+
+/** The fields of `edited` whose values differ from those of `original`, with the rest of their groups. */
 export function pickChangedFields<Fields extends object>(
   original: Fields,
   edited: Partial<Fields>,
 ): Partial<Fields> {
-  const changedEntries = Object.entries(edited).filter(
-    ([field, value]) =>
-      value !== undefined && JSON.stringify(value) !== JSON.stringify(original[field as keyof Fields]),
+  const entries = Object.entries(edited).filter(([, value]) => value !== undefined);
+  const changedEntries = entries.filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(original[field as keyof Fields]),
   );
-  return Object.fromEntries(changedEntries) as Partial<Fields>;
+  const changedFields = expandFieldGroups(changedEntries.map(([field]) => field));
+  return Object.fromEntries(entries.filter(([field]) => changedFields.includes(field))) as Partial<Fields>;
 }

@@ -1,5 +1,5 @@
 import { taskRepository } from '../../database/records';
-import { TASK_DEFAULTS } from '../../domain/drafts';
+import { pickChangedFields, TASK_DEFAULTS } from '../../domain/drafts';
 import { buildChild, buildCompletion, buildRedemption, buildReward, buildTask } from '../../testing/builders';
 import { createCommandContext } from '../../testing/commandContext';
 import { removeChild, restoreChild } from '../children';
@@ -28,6 +28,15 @@ describe('edits', () => {
     await updateTask(context, { id: task.id, fields: { minAge: 6 } });
 
     expect(await listQueue(context)).toMatchObject([{ changedFields: ['minAge', 'maxAge'] }]);
+  });
+
+  it('keeps the age range valid when a co-parent edits its other end while the editor is open', async () => {
+    const context = await createCommandContext({ tasks: [{ ...task, minAge: 4, maxAge: 8 }] });
+    const fields = pickChangedFields({ minAge: 4, maxAge: 16 }, { minAge: 10, maxAge: 16 });
+
+    const actual = await updateTask(context, { id: task.id, fields });
+
+    expect(actual).toMatchObject({ minAge: 10, maxAge: 16 });
   });
 
   it('queues nothing when no value changed', async () => {
