@@ -6,9 +6,10 @@ import type { Executor } from './openDatabase';
 import { IS_PENDING, transactions } from './schema';
 
 function selectUsages(executor: Executor, ...conditions: SQL[]) {
-  const { id, childId, kind, refId, status, actor, createdAt, localDate, limitKey } = transactions;
+  const { id, childId, kind, refId, status, actor, createdAt, localDate, fulfilledAt, limitKey } =
+    transactions;
   return executor
-    .select({ id, childId, kind, refId, status, actor, createdAt, localDate, limitKey })
+    .select({ id, childId, kind, refId, status, actor, createdAt, localDate, fulfilledAt, limitKey })
     .from(transactions)
     .where(and(ne(status, 'rejected'), ...conditions));
 }

@@ -1,6 +1,6 @@
 import type { Actor, DecisionAction, Transaction } from './entities';
 
-export const CHILD_UNDO_WINDOW_MS = 60_000;
+const CHILD_UNDO_WINDOW_MS = 60_000;
 
 export interface Decision {
   action: DecisionAction;
@@ -48,11 +48,17 @@ export function applyDecision(transaction: Transaction, decision: Decision): Tra
   }
 }
 
-/** A child can withdraw their own pending request at any time, and undo their own completion for a minute. */
+/** A child can withdraw their own pending request until it is given, and undo their own completion for a minute. */
 export function canChildUndo(
-  { actor, kind, status, createdAt }: Pick<Transaction, 'actor' | 'kind' | 'status' | 'createdAt'>,
+  {
+    actor,
+    kind,
+    status,
+    createdAt,
+    fulfilledAt,
+  }: TransactionState & Pick<Transaction, 'actor' | 'createdAt'>,
   now: number,
 ): boolean {
-  if (actor !== 'child' || status === 'rejected') return false;
+  if (actor !== 'child' || status === 'rejected' || fulfilledAt !== null) return false;
   return status === 'pending' || (kind === 'earn' && now - Date.parse(createdAt) <= CHILD_UNDO_WINDOW_MS);
 }

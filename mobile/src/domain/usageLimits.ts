@@ -3,12 +3,21 @@ import type { Reward, Task, Transaction } from './entities';
 import { getOccurrenceRange, getRecurrence } from './schedule';
 
 /** What the server needs to enforce a limit across devices without knowing any calendar rule. */
-export type UsageLimit = Pick<Transaction, 'limitKey' | 'limitCount'>;
+type UsageLimit = Pick<Transaction, 'limitKey' | 'limitCount'>;
 
 /** A pending or approved completion or redemption. Rejected ones count toward no limit. */
 export type Usage = Pick<
   Transaction,
-  'id' | 'childId' | 'kind' | 'refId' | 'status' | 'actor' | 'createdAt' | 'localDate' | 'limitKey'
+  | 'id'
+  | 'childId'
+  | 'kind'
+  | 'refId'
+  | 'status'
+  | 'actor'
+  | 'createdAt'
+  | 'localDate'
+  | 'fulfilledAt'
+  | 'limitKey'
 >;
 
 export const ONE_TIME_KEY_SUFFIX = ':once';

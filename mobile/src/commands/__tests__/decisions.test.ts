@@ -141,6 +141,14 @@ describe('undoTransaction', () => {
     expect(await listQueue(context)).toMatchObject([{ action: 'reject', actor: 'child' }]);
   });
 
+  it("refuses a child's withdrawal of a reward that was already given", async () => {
+    const context = await setUpLedger({ ...pendingRedemption, fulfilledAt: FRIDAY_MORNING });
+
+    const withdrawal = undoTransaction(context, { id: pendingRedemption.id, actor: 'child' });
+
+    await expect(withdrawal).rejects.toMatchObject({ code: 'undo_expired' });
+  });
+
   it('refuses to undo credits that are already spent', async () => {
     const context = await setUpLedger(recentCompletion, approvedRedemption);
 
