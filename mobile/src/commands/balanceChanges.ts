@@ -1,4 +1,7 @@
 import { readBalance } from '../database/childState';
+import { formatCredits } from '../domain/currency';
+import { MAX_ADJUSTMENT } from '../domain/limits';
+import { RuleError } from '../domain/RuleError';
 import { appendTransaction } from './appendTransaction';
 import { defineCommand } from './context';
 
@@ -41,6 +44,13 @@ export const correctBalance = defineCommand(
     const balance = await readBalance(scope.executor, childId);
     const amount = newBalance - balance.current;
     if (amount === 0) return null;
+    if (Math.abs(amount) > MAX_ADJUSTMENT) {
+      const maxCredits = formatCredits(MAX_ADJUSTMENT, scope.family);
+      throw new RuleError(
+        'amount_out_of_range',
+        `You can change a balance by up to ${maxCredits} at a time.`,
+      );
+    }
     return appendTransaction(scope, { childId, actor: 'parent', kind: 'adjust', title: reason, amount });
   },
 );

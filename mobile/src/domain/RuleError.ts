@@ -1,8 +1,9 @@
-export type RuleErrorCode =
+type RuleErrorCode =
   | 'not_found'
   | 'task_unavailable'
   | 'limit_reached'
   | 'date_out_of_range'
+  | 'amount_out_of_range'
   | 'reward_unavailable'
   | 'out_of_stock'
   | 'insufficient_balance'

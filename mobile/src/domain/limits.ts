@@ -24,3 +24,9 @@ export const MAX_RECORD_COUNT = { children: 20, tasks: 200, rewards: 200, houseR
 
 /** How many days before today a parent can complete a task for. */
 export const MAX_BACKDATE_DAYS = 7;
+
+/** The largest amount, in either direction, that the server accepts in one correction of a balance. */
+export const MAX_ADJUSTMENT = 100_000;
+
+/** The server refuses a child with more pauses than this. */
+export const MAX_PAUSE_COUNT = 500;

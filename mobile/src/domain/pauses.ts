@@ -1,5 +1,6 @@
 import { addDays, isInRange, type LocalDate } from './calendar';
 import type { Child, Pause } from './entities';
+import { MAX_PAUSE_COUNT } from './limits';
 
 export function findPause(child: Pick<Child, 'pauses'>, date: LocalDate): Pause | undefined {
   return child.pauses.find((pause) => isInRange(date, pause));
@@ -18,5 +19,5 @@ export function endPauses(pauses: Pause[], today: LocalDate): Pause[] {
 
 /** Pauses from `today` through `endDate`, which replaces the end of a running pause. */
 export function addPause(pauses: Pause[], today: LocalDate, endDate: LocalDate): Pause[] {
-  return [...endPauses(pauses, today), { startDate: today, endDate }];
+  return [...endPauses(pauses, today), { startDate: today, endDate }].slice(-MAX_PAUSE_COUNT);
 }

@@ -37,3 +37,9 @@ it.each([
 it('stores no adjustment when the balance is already correct', async () => {
   expect(await correctBalance(await setUpBalance(20), { ...input, newBalance: 20 })).toBeNull();
 });
+
+it('refuses an adjustment of more than 100,000', async () => {
+  const correction = correctBalance(await setUpBalance(100_001), { ...input, newBalance: 0 });
+
+  await expect(correction).rejects.toMatchObject({ code: 'amount_out_of_range' });
+});

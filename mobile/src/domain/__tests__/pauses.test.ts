@@ -1,4 +1,5 @@
 import { TODAY } from '../../testing/builders';
+import { getRecentRange, listDates } from '../calendar';
 import { addPause, endPauses, isPaused } from '../pauses';
 
 const runningPause = { startDate: '2027-01-01', endDate: '2027-01-20' };
@@ -19,4 +20,15 @@ it.each([
   const pauses = addPause([runningPause], TODAY, '2027-01-08');
 
   expect(isPaused({ pauses }, date)).toBe(expected);
+});
+
+it('drops the oldest pause when a 501st is added', () => {
+  const pauses = listDates(getRecentRange('2026-12-31', 500)).map((date) => ({
+    startDate: date,
+    endDate: date,
+  }));
+
+  const actual = addPause(pauses, TODAY, TODAY);
+
+  expect(actual).toEqual([...pauses.slice(1), { startDate: TODAY, endDate: TODAY }]);
 });
