@@ -34,7 +34,7 @@ const BONUSES = [
 ];
 
 /** One child's day in a generated history. */
-export interface ActivityDay {
+interface ActivityDay {
   seed: FamilySeed;
   ledger: SeedLedger;
   random: Random;

@@ -11,7 +11,7 @@ const MISSED_DAY_PROBABILITY = 0.05;
 /** No child misses one of the last days, so that each has a current streak. */
 const MIN_STREAK_DAY_COUNT = 4;
 
-export interface HistoryOptions {
+interface HistoryOptions {
   endDate: LocalDate;
   dayCount: number;
   /** The exact number of transactions. Omitted, it follows from the tasks. Padding needs an unlimited task. */

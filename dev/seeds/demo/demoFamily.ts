@@ -7,7 +7,7 @@ import { generateHistory } from '../history';
 import { buildDemoRecords } from './demoRecords';
 import { buildLatestTransactions } from './latestTransactions';
 
-export interface DemoOptions {
+interface DemoOptions {
   /** Epoch milliseconds. The default is the time at which tests start. */
   now?: number;
   timeZone?: string;

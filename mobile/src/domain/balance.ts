@@ -1,4 +1,4 @@
-export interface LedgerSums {
+interface LedgerSums {
   /** The sum of approved amounts. Negative only while a conflict between devices is still syncing. */
   approvedSum: number;
   /** The cost of the redemptions that wait for approval. */

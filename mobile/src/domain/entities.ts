@@ -25,6 +25,5 @@ export type HueName = Schemas['HueName'];
 export type StatusReason = Schemas['StatusReason'];
 export type ThemeName = Schemas['ThemeName'];
 export type TransactionKind = Schemas['TransactionKind'];
-export type TransactionStatus = Schemas['TransactionStatus'];
 export type AssignmentMode = Task['assignmentMode'];
 export type TimeOfDay = Task['timeOfDay'];

@@ -3,7 +3,7 @@ import type { Task } from './entities';
 import { getRecurrence } from './schedule';
 import { isTaskVisible, type ChildDay } from './visibility';
 
-export interface Streak {
+interface Streak {
   currentDayCount: number;
   longestDayCount: number;
 }
