@@ -32,5 +32,12 @@ export default defineConfig({
       timeout: 600_000,
       use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     },
+    {
+      name: 'benchmarks',
+      testDir: './benchmarks',
+      testMatch: '*.ts',
+      testIgnore: '**/support/**',
+      timeout: 600_000,
+    },
   ],
 });

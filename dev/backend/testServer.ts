@@ -14,6 +14,7 @@ export interface TestServer {
   apiUrl: string;
   databaseUrl: string;
   logPath: string;
+  getProcessId: () => number | undefined;
   /** Ends the process with SIGKILL and keeps its database. */
   kill: () => Promise<void>;
   /** Replaces the process, running or killed, with a new one on the same port and database. */
@@ -52,6 +53,7 @@ export async function startTestServer(allowedOrigins: string[] = []): Promise<Te
     apiUrl: formatLoopbackUrl(options.port),
     databaseUrl: options.databaseUrl,
     logPath: options.logPath,
+    getProcessId: () => server.pid,
     kill,
     async restart() {
       await kill();
