@@ -1,15 +1,11 @@
 import { z } from 'zod';
-import { FormTextField } from '../../components/forms/FormTextField';
+import { buildNextFieldProps } from '../../components/forms/inputProps';
+import { FormSheet } from '../../components/sheets/FormSheet';
 import { useSnackbar } from '../../components/snackbar/SnackbarContext';
 import { useChangePassword } from '../../queries/account';
-import {
-  buildNextFieldProps,
-  CURRENT_PASSWORD_INPUT_PROPS,
-  NEW_PASSWORD_INPUT_PROPS,
-} from '../auth/credentialInputProps';
-import { currentPasswordSchema, newPasswordSchema } from '../auth/credentialSchemas';
-import { useRequestForm } from '../auth/useRequestForm';
-import { FormSheet } from '../settings/FormSheet';
+import { NewPasswordField, PasswordField } from '../forms/credentialFields';
+import { currentPasswordSchema, newPasswordSchema } from '../forms/credentialSchemas';
+import { useRequestForm } from '../forms/useRequestForm';
 import type { SettingsSheetProps } from '../settings/SettingsRow';
 
 const passwordChangeSchema = z.object({
@@ -37,21 +33,13 @@ export function ChangePasswordSheet({ onClose }: SettingsSheetProps) {
       form={form}
       onClose={onClose}
     >
-      <FormTextField
+      <PasswordField
         control={form.control}
         name="currentPassword"
         label="Current password"
-        {...CURRENT_PASSWORD_INPUT_PROPS}
         {...buildNextFieldProps(() => form.setFocus('newPassword'))}
       />
-      <FormTextField
-        control={form.control}
-        name="newPassword"
-        label="New password"
-        {...NEW_PASSWORD_INPUT_PROPS}
-        returnKeyType="done"
-        onSubmitEditing={form.submitForm}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={form.submitForm} />
     </FormSheet>
   );
 }

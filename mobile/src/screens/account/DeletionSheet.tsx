@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ControlIconTile } from '../../components/display/IconTile';
-import { FormTextField } from '../../components/forms/FormTextField';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { CURRENT_PASSWORD_INPUT_PROPS } from '../auth/credentialInputProps';
-import { usePasswordForm } from './usePasswordForm';
+import { PasswordField } from '../forms/credentialFields';
+import { usePasswordForm } from '../forms/usePasswordForm';
 
 interface DeletionSheetProps {
   title: string;
@@ -32,13 +31,7 @@ export function DeletionSheet({ message, onDelete, children, ...sheetProps }: De
       onConfirm={form.submitForm}
     >
       {children}
-      <FormTextField
-        control={form.control}
-        name="password"
-        label="Your password"
-        {...CURRENT_PASSWORD_INPUT_PROPS}
-        returnKeyType="done"
-      />
+      <PasswordField control={form.control} name="password" returnKeyType="done" />
     </ConfirmSheet>
   );
 }

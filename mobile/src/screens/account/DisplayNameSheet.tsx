@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { FormSheet } from '../../components/sheets/FormSheet';
 import { MAX_TEXT_LENGTH } from '../../domain/limits';
 import { createOptionalTextSchema } from '../../domain/validation';
 import { useParent, useSetDisplayName } from '../../queries/account';
-import { useRequestForm } from '../auth/useRequestForm';
-import { FormSheet } from '../settings/FormSheet';
+import { useRequestForm } from '../forms/useRequestForm';
 import type { SettingsSheetProps } from '../settings/SettingsRow';
 
 const displayNameSchema = z.object({ displayName: createOptionalTextSchema(MAX_TEXT_LENGTH.displayName) });

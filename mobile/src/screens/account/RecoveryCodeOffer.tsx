@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
+import { OfferCard } from '../../components/layout/OfferCard';
 import { useParentNavigation } from '../../navigation/types';
 import { useParent, useRefreshParent } from '../../queries/account';
 import { useDeviceSettings, useUpdateDeviceSettings } from '../../queries/deviceSettings';
 import { useCurrentMinute } from '../../queries/time';
-import { OfferCard } from '../settings/OfferCard';
 
 const MIN_ACCOUNT_AGE_MS = 24 * 60 * 60 * 1000;
 

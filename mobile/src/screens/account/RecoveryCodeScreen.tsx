@@ -1,15 +1,14 @@
 import { Button } from '../../components/controls/Button';
 import { NoticeBanner } from '../../components/feedback/NoticeBanner';
-import { FormTextField } from '../../components/forms/FormTextField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { InfoCard } from '../../components/layout/InfoCard';
 import { Page } from '../../components/layout/Page';
 import { PageHeader } from '../../components/layout/PageHeader';
 import type { ParentScreenProps } from '../../navigation/types';
 import { useCreateRecoveryCode, useParent } from '../../queries/account';
-import { CURRENT_PASSWORD_INPUT_PROPS } from '../auth/credentialInputProps';
-import { SubmitButton } from '../auth/SubmitButton';
+import { PasswordField } from '../forms/credentialFields';
+import { usePasswordForm } from '../forms/usePasswordForm';
 import { CopyableCode } from '../settings/CopyableCode';
-import { InfoCard } from '../settings/InfoCard';
-import { usePasswordForm } from './usePasswordForm';
 
 export function RecoveryCodeScreen({ navigation }: ParentScreenProps<'RecoveryCode'>) {
   const parent = useParent();
@@ -46,14 +45,7 @@ export function RecoveryCodeScreen({ navigation }: ParentScreenProps<'RecoveryCo
           'Tallyberry sends no email. If you forget your password, this code lets you set a new one.',
         ]}
       >
-        <FormTextField
-          control={form.control}
-          name="password"
-          label="Your password"
-          {...CURRENT_PASSWORD_INPUT_PROPS}
-          returnKeyType="go"
-          onSubmitEditing={form.submitForm}
-        />
+        <PasswordField control={form.control} name="password" onSubmitEditing={form.submitForm} />
       </InfoCard>
       {parent.hasRecoveryCode && (
         <NoticeBanner

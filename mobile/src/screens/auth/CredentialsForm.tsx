@@ -3,17 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/controls/Button';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
-import { FormTextField } from '../../components/forms/FormTextField';
+import { buildNextFieldProps } from '../../components/forms/inputProps';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { useSession, useSignIn, useSignUp } from '../../queries/account';
-import {
-  buildNextFieldProps,
-  CURRENT_PASSWORD_INPUT_PROPS,
-  EMAIL_INPUT_PROPS,
-  NEW_PASSWORD_INPUT_PROPS,
-} from './credentialInputProps';
-import { currentPasswordSchema, emailSchema, newPasswordSchema } from './credentialSchemas';
-import { SubmitButton } from './SubmitButton';
-import { useRequestForm } from './useRequestForm';
+import { EmailField, NewPasswordField, PasswordField } from '../forms/credentialFields';
+import { currentPasswordSchema, emailSchema, newPasswordSchema } from '../forms/credentialSchemas';
+import { useRequestForm } from '../forms/useRequestForm';
 
 const MODE_OPTIONS = [
   { value: 'signIn', label: 'Sign in' },
@@ -37,6 +32,7 @@ export function CredentialsForm({ onForgotPassword, onOpenPrivacy }: Credentials
   const signIn = useSignIn();
   const signUp = useSignUp();
   const isSignUp = mode === 'signUp';
+  const ModePasswordField = isSignUp ? NewPasswordField : PasswordField;
 
   const form = useRequestForm({
     schema: isSignUp ? signUpSchema : signInSchema,
@@ -59,19 +55,15 @@ export function CredentialsForm({ onForgotPassword, onOpenPrivacy }: Credentials
         value={mode}
         onChange={handleModeChange}
       />
-      <FormTextField
+      <EmailField
         control={form.control}
         name="email"
-        label="Email"
-        {...EMAIL_INPUT_PROPS}
         {...buildNextFieldProps(() => form.setFocus('password'))}
       />
-      <FormTextField
+      <ModePasswordField
         control={form.control}
         name="password"
         label="Password"
-        {...(isSignUp ? NEW_PASSWORD_INPUT_PROPS : CURRENT_PASSWORD_INPUT_PROPS)}
-        returnKeyType="go"
         onSubmitEditing={form.submitForm}
       />
       <SubmitButton label={isSignUp ? 'Create account' : 'Sign in'} form={form} />

@@ -1,21 +1,16 @@
 import { z } from 'zod';
 import { Text } from '../../components/display/Text';
-import { FormTextField } from '../../components/forms/FormTextField';
+import { buildNextFieldProps } from '../../components/forms/inputProps';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Card } from '../../components/layout/Card';
+import { InfoCard } from '../../components/layout/InfoCard';
 import { Page } from '../../components/layout/Page';
 import { PageHeader } from '../../components/layout/PageHeader';
 import type { AuthScreenProps } from '../../navigation/types';
 import { useRecoverAccount } from '../../queries/account';
-import { InfoCard } from '../settings/InfoCard';
-import {
-  buildNextFieldProps,
-  CODE_INPUT_PROPS,
-  EMAIL_INPUT_PROPS,
-  NEW_PASSWORD_INPUT_PROPS,
-} from './credentialInputProps';
-import { emailSchema, newPasswordSchema, recoveryCodeSchema } from './credentialSchemas';
-import { SubmitButton } from './SubmitButton';
-import { useRequestForm } from './useRequestForm';
+import { EmailField, NewPasswordField, RecoveryCodeField } from '../forms/credentialFields';
+import { emailSchema, newPasswordSchema, recoveryCodeSchema } from '../forms/credentialSchemas';
+import { useRequestForm } from '../forms/useRequestForm';
 
 const recoverySchema = z.object({
   email: emailSchema,
@@ -41,29 +36,17 @@ export function ForgotPasswordScreen({ navigation, route }: AuthScreenProps<'For
         <Text color="textSecondary">
           Enter the recovery code that you saved. It works once, and signs out your other devices.
         </Text>
-        <FormTextField
+        <EmailField
           control={form.control}
           name="email"
-          label="Email"
-          {...EMAIL_INPUT_PROPS}
           {...buildNextFieldProps(() => form.setFocus('recoveryCode'))}
         />
-        <FormTextField
+        <RecoveryCodeField
           control={form.control}
           name="recoveryCode"
-          label="Recovery code"
-          hint="Four groups of five letters and numbers"
-          {...CODE_INPUT_PROPS}
           {...buildNextFieldProps(() => form.setFocus('newPassword'))}
         />
-        <FormTextField
-          control={form.control}
-          name="newPassword"
-          label="New password"
-          {...NEW_PASSWORD_INPUT_PROPS}
-          returnKeyType="go"
-          onSubmitEditing={form.submitForm}
-        />
+        <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={form.submitForm} />
       </Card>
       <InfoCard
         icon="help-buoy"

@@ -3,23 +3,23 @@ import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import { Text } from '../../components/display/Text';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { InfoCard } from '../../components/layout/InfoCard';
 import { RowCard } from '../../components/layout/RowCard';
 import { DEFAULT_CURRENCY } from '../../domain/currency';
 import type { ThemeName } from '../../domain/entities';
 import { useCreateFamily } from '../../queries/account';
 import { createStyles } from '../../theme/createStyles';
-import { SubmitButton } from '../auth/SubmitButton';
-import { useRequestForm } from '../auth/useRequestForm';
+import { EMPTY_PARENT_PIN, ParentPinFields, parentPinSchema } from '../forms/ParentPinFields';
+import { useHashParentPin } from '../forms/useHashParentPin';
+import { useRequestForm } from '../forms/useRequestForm';
 import { CurrencyFields } from '../settings/CurrencyFields';
 import { buildCurrency, currencySchema, familyNameSchema } from '../settings/familySchemas';
-import { InfoCard } from '../settings/InfoCard';
-import { EMPTY_PARENT_PIN, ParentPinFields, parentPinSchema } from '../settings/ParentPinFields';
 import { SettingsRow } from '../settings/SettingsRow';
 import { ThemePicker } from '../settings/ThemePicker';
 import { formatTimeZone } from '../settings/timeZones';
 import { TimeZoneSheet } from '../settings/TimeZoneSheet';
 import { useDeviceTimeZone } from '../settings/useDeviceTimeZone';
-import { useHashParentPin } from '../settings/useHashParentPin';
 
 const newFamilySchema = familyNameSchema.and(currencySchema).and(parentPinSchema);
 

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { Text } from '../../components/display/Text';
-import { FormTextField } from '../../components/forms/FormTextField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { useJoinFamily } from '../../queries/account';
 import { createStyles } from '../../theme/createStyles';
-import { CODE_INPUT_PROPS } from '../auth/credentialInputProps';
-import { inviteCodeSchema } from '../auth/credentialSchemas';
-import { SubmitButton } from '../auth/SubmitButton';
-import { useRequestForm } from '../auth/useRequestForm';
+import { InviteCodeField } from '../forms/credentialFields';
+import { inviteCodeSchema } from '../forms/credentialSchemas';
+import { useRequestForm } from '../forms/useRequestForm';
 
 const joinSchema = z.object({ inviteCode: inviteCodeSchema });
 
@@ -25,12 +24,9 @@ export function JoinFamilyForm() {
       <Text color="textSecondary">
         Has another parent already set things up? Ask them for the invite code in their Settings.
       </Text>
-      <FormTextField
+      <InviteCodeField
         control={form.control}
         name="inviteCode"
-        label="Invite code"
-        hint="8 letters and numbers"
-        {...CODE_INPUT_PROPS}
         maxFontSizeMultiplier={1.3}
         returnKeyType="join"
         onSubmitEditing={form.submitForm}

@@ -5,10 +5,10 @@ import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { Coin } from '../../components/display/Coin';
 import { Text } from '../../components/display/Text';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { buildNextFieldProps } from '../../components/forms/inputProps';
 import { deriveSingular, formatCredits, PRESET_CURRENCIES } from '../../domain/currency';
 import { capitalizeText } from '../../domain/text';
 import { createStyles } from '../../theme/createStyles';
-import { buildNextFieldProps } from '../auth/credentialInputProps';
 import { buildCurrency, type CurrencyValues } from './familySchemas';
 
 const EXAMPLE_NAME = 'gems';

@@ -1,9 +1,9 @@
 import { FormProvider } from 'react-hook-form';
+import { FormSheet } from '../../components/sheets/FormSheet';
 import { useFamily, useUpdateFamily } from '../../queries/family';
-import { useRequestForm } from '../auth/useRequestForm';
+import { useRequestForm } from '../forms/useRequestForm';
 import { CurrencyFields } from './CurrencyFields';
 import { buildCurrency, currencySchema } from './familySchemas';
-import { FormSheet } from './FormSheet';
 import type { SettingsSheetProps } from './SettingsRow';
 
 export function CurrencySheet({ onClose }: SettingsSheetProps) {

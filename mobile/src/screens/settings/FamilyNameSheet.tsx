@@ -1,8 +1,8 @@
 import { FormTextField } from '../../components/forms/FormTextField';
+import { FormSheet } from '../../components/sheets/FormSheet';
 import { useFamily, useUpdateFamily } from '../../queries/family';
-import { useRequestForm } from '../auth/useRequestForm';
+import { useRequestForm } from '../forms/useRequestForm';
 import { familyNameSchema } from './familySchemas';
-import { FormSheet } from './FormSheet';
 import type { SettingsSheetProps } from './SettingsRow';
 
 export function FamilyNameSheet({ onClose }: SettingsSheetProps) {

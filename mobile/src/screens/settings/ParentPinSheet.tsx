@@ -1,11 +1,11 @@
 import { FormProvider } from 'react-hook-form';
+import { FormSheet } from '../../components/sheets/FormSheet';
 import { useSnackbar } from '../../components/snackbar/SnackbarContext';
 import { useUpdateFamily } from '../../queries/family';
-import { useRequestForm } from '../auth/useRequestForm';
-import { FormSheet } from './FormSheet';
-import { EMPTY_PARENT_PIN, ParentPinFields, parentPinSchema } from './ParentPinFields';
+import { EMPTY_PARENT_PIN, ParentPinFields, parentPinSchema } from '../forms/ParentPinFields';
+import { useHashParentPin } from '../forms/useHashParentPin';
+import { useRequestForm } from '../forms/useRequestForm';
 import type { SettingsSheetProps } from './SettingsRow';
-import { useHashParentPin } from './useHashParentPin';
 
 export function ParentPinSheet({ onClose }: SettingsSheetProps) {
   const hashParentPin = useHashParentPin();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { InfoCard, type InfoCardProps } from '../../components/layout/InfoCard';
 import { Page } from '../../components/layout/Page';
 import { PageHeader } from '../../components/layout/PageHeader';
-import { InfoCard, type InfoCardProps } from './InfoCard';
 
 /** Each sentence describes the behaviour of the app or the server, and must change with it. */
 const SECTIONS: InfoCardProps[] = [

@@ -1,7 +1,7 @@
+import { OfferCard } from '../../components/layout/OfferCard';
 import { useSnackbar } from '../../components/snackbar/SnackbarContext';
 import { useDeviceSettings, useUpdateDeviceSettings } from '../../queries/deviceSettings';
 import { useFamily, useUpdateFamily } from '../../queries/family';
-import { OfferCard } from './OfferCard';
 import { formatTimeZone, isSameTimeZone } from './timeZones';
 import { useDeviceTimeZone } from './useDeviceTimeZone';
 

@@ -1,13 +1,13 @@
 import { FormProvider } from 'react-hook-form';
 import { Text } from '../../../components/display/Text';
+import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { Card } from '../../../components/layout/Card';
 import { Page } from '../../../components/layout/Page';
 import { PageHeader } from '../../../components/layout/PageHeader';
 import { useResetParentPin } from '../../../queries/pins';
-import { SubmitButton } from '../../auth/SubmitButton';
-import { useRequestForm } from '../../auth/useRequestForm';
-import { EMPTY_PARENT_PIN, ParentPinFields, parentPinSchema } from '../../settings/ParentPinFields';
-import { useHashParentPin } from '../../settings/useHashParentPin';
+import { EMPTY_PARENT_PIN, ParentPinFields, parentPinSchema } from '../../forms/ParentPinFields';
+import { useHashParentPin } from '../../forms/useHashParentPin';
+import { useRequestForm } from '../../forms/useRequestForm';
 import { IdleLogout } from '../IdleLogout';
 
 /** Times out, so that a child who finds the device unattended cannot choose the parent PIN. */

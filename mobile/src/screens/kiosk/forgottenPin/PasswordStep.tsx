@@ -1,17 +1,13 @@
-import { z } from 'zod';
 import { Button } from '../../../components/controls/Button';
 import { Text } from '../../../components/display/Text';
-import { FormTextField } from '../../../components/forms/FormTextField';
+import { NO_AUTOFILL_PROPS } from '../../../components/forms/inputProps';
+import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { Card } from '../../../components/layout/Card';
 import { Page } from '../../../components/layout/Page';
 import { PageHeader } from '../../../components/layout/PageHeader';
 import { useParent, useVerifyPassword } from '../../../queries/account';
-import { currentPasswordSchema } from '../../auth/credentialSchemas';
-import { SubmitButton } from '../../auth/SubmitButton';
-import { useRequestForm } from '../../auth/useRequestForm';
-import { CHILD_MODE_PASSWORD_INPUT_PROPS } from './passwordInputProps';
-
-const passwordFormSchema = z.object({ password: currentPasswordSchema });
+import { PasswordField } from '../../forms/credentialFields';
+import { usePasswordForm } from '../../forms/usePasswordForm';
 
 interface PasswordStepProps {
   onBack: () => void;
@@ -22,12 +18,7 @@ interface PasswordStepProps {
 export function PasswordStep({ onBack, onUseRecoveryCode, onVerified }: PasswordStepProps) {
   const { email } = useParent();
   const verifyPassword = useVerifyPassword();
-  const form = useRequestForm({
-    schema: passwordFormSchema,
-    defaultValues: { password: '' },
-    fieldErrors: { invalid_credentials: { name: 'password', message: 'Wrong password' } },
-    onSubmit: ({ password }) => verifyPassword.mutateAsync(password, { onSuccess: onVerified }),
-  });
+  const form = usePasswordForm((password) => verifyPassword.mutateAsync(password, { onSuccess: onVerified }));
 
   return (
     <Page
@@ -39,11 +30,11 @@ export function PasswordStep({ onBack, onUseRecoveryCode, onVerified }: Password
           Enter the password for <Text variant="label">{email}</Text>, then choose a new PIN. You need to be
           online.
         </Text>
-        <FormTextField
+        <PasswordField
           control={form.control}
           name="password"
           label="Account password"
-          {...CHILD_MODE_PASSWORD_INPUT_PROPS}
+          {...NO_AUTOFILL_PROPS}
           onSubmitEditing={form.submitForm}
         />
       </Card>

@@ -1,20 +1,15 @@
 import { z } from 'zod';
 import { Text } from '../../../components/display/Text';
-import { FormTextField } from '../../../components/forms/FormTextField';
+import { buildNextFieldProps, NO_AUTOFILL_PROPS } from '../../../components/forms/inputProps';
+import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { Card } from '../../../components/layout/Card';
+import { InfoCard } from '../../../components/layout/InfoCard';
 import { Page } from '../../../components/layout/Page';
 import { PageHeader } from '../../../components/layout/PageHeader';
 import { useParent, useRecoverAccount } from '../../../queries/account';
-import {
-  buildNextFieldProps,
-  CODE_INPUT_PROPS,
-  NEW_PASSWORD_INPUT_PROPS,
-} from '../../auth/credentialInputProps';
-import { newPasswordSchema, recoveryCodeSchema } from '../../auth/credentialSchemas';
-import { SubmitButton } from '../../auth/SubmitButton';
-import { useRequestForm } from '../../auth/useRequestForm';
-import { InfoCard } from '../../settings/InfoCard';
-import { CHILD_MODE_PASSWORD_INPUT_PROPS } from './passwordInputProps';
+import { NewPasswordField, RecoveryCodeField } from '../../forms/credentialFields';
+import { newPasswordSchema, recoveryCodeSchema } from '../../forms/credentialSchemas';
+import { useRequestForm } from '../../forms/useRequestForm';
 
 const recoveryFormSchema = z.object({ recoveryCode: recoveryCodeSchema, newPassword: newPasswordSchema });
 
@@ -43,19 +38,15 @@ export function RecoveryCodeStep({ onBack, onVerified }: RecoveryCodeStepProps) 
           The code works once. It sets a new password for <Text variant="label">{email}</Text> and signs out
           your other devices.
         </Text>
-        <FormTextField
+        <RecoveryCodeField
           control={form.control}
           name="recoveryCode"
-          label="Recovery code"
-          {...CODE_INPUT_PROPS}
           {...buildNextFieldProps(() => form.setFocus('newPassword'))}
         />
-        <FormTextField
+        <NewPasswordField
           control={form.control}
           name="newPassword"
-          label="New password"
-          hint={NEW_PASSWORD_INPUT_PROPS.hint}
-          {...CHILD_MODE_PASSWORD_INPUT_PROPS}
+          {...NO_AUTOFILL_PROPS}
           onSubmitEditing={form.submitForm}
         />
       </Card>

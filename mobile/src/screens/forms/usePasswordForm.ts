@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { currentPasswordSchema } from '../auth/credentialSchemas';
-import { useRequestForm } from '../auth/useRequestForm';
+import { currentPasswordSchema } from './credentialSchemas';
+import { useRequestForm } from './useRequestForm';
 
 const passwordFormSchema = z.object({ password: currentPasswordSchema });
 

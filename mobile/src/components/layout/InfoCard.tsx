@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { IconName } from '../../components/display/Icon';
-import { ControlIconTile } from '../../components/display/IconTile';
-import { Text } from '../../components/display/Text';
-import { Card } from '../../components/layout/Card';
 import type { HueName } from '../../domain/entities';
 import { createStyles } from '../../theme/createStyles';
+import type { IconName } from '../display/Icon';
+import { ControlIconTile } from '../display/IconTile';
+import { Text } from '../display/Text';
+import { Card } from './Card';
 
 export interface InfoCardProps {
   icon: IconName;

@@ -1,5 +1,5 @@
-import { Button } from '../../components/controls/Button';
-import { FieldMessage } from '../../components/forms/FieldMessage';
+import { Button } from '../controls/Button';
+import { FieldMessage } from './FieldMessage';
 
 export interface SubmittableForm {
   formError: string | undefined;

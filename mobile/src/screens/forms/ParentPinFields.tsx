@@ -1,8 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 import { z } from 'zod';
 import { FormTextField } from '../../components/forms/FormTextField';
-import type { TextFieldProps } from '../../components/forms/TextField';
-import { buildNextFieldProps } from '../auth/credentialInputProps';
+import { buildNextFieldProps, NO_AUTOFILL_PROPS } from '../../components/forms/inputProps';
 
 /** A larger form includes it with `and`, which keeps the comparison of the two entries. */
 export const parentPinSchema = z
@@ -20,13 +19,7 @@ export const parentPinSchema = z
 
 export const EMPTY_PARENT_PIN = { pin: '', pinConfirmation: '' };
 
-/** Autofill is off: a PIN that a password manager offered would be offered to a child too. */
-const PIN_INPUT_PROPS = {
-  isSecret: true,
-  inputMode: 'numeric',
-  autoComplete: 'off',
-  importantForAutofill: 'no',
-} satisfies Partial<TextFieldProps>;
+const PIN_INPUT_PROPS = { isSecret: true, inputMode: 'numeric', ...NO_AUTOFILL_PROPS } as const;
 
 /** The fields of `parentPinSchema`, for a form inside a `FormProvider`. */
 export function ParentPinFields({ label, onSubmit }: { label: string; onSubmit: () => void }) {

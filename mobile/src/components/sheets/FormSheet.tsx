@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Sheet } from '../../components/sheets/Sheet';
-import { useSheetControls } from '../../components/sheets/SheetContext';
-import { SubmitButton, type SubmittableForm } from '../auth/SubmitButton';
+import { SubmitButton, type SubmittableForm } from '../forms/SubmitButton';
+import { Sheet } from './Sheet';
+import { useSheetControls } from './SheetContext';
 
 interface FormSheetProps {
   title: string;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Button } from '../../components/controls/Button';
 import { createStyles } from '../../theme/createStyles';
+import { Button } from '../controls/Button';
 import { InfoCard, type InfoCardProps } from './InfoCard';
 
 interface OfferCardProps extends InfoCardProps {
