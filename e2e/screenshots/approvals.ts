@@ -67,4 +67,6 @@ test('approvals with the longest texts', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Approve all' }).click();
   await expect(page.getByRole('heading', { name: 'Tasks' })).toBeHidden();
   await captureScreen(page, 'approvals-to-give-stress');
+  await page.getByRole('button', { name: 'Mark all given' }).click();
+  await captureScreen(page, 'approvals-mark-all-given');
 });

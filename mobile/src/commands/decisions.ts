@@ -1,6 +1,6 @@
 import { enqueueChanges } from '../database/changeQueue';
 import { readBalance } from '../database/childState';
-import { transactionRepository } from '../database/transactions';
+import { listUnfulfilledRedemptions, transactionRepository } from '../database/transactions';
 import { formatTimestamp } from '../domain/calendar';
 import {
   applyDecision,
@@ -77,6 +77,11 @@ export const rejectTransaction = defineCommand(async (scope, { id, note }: { id:
 export const fulfillRedemption = defineCommand(async (scope, id: string) =>
   decideTransaction(scope, await getTransaction(scope, id), { action: 'fulfill' }),
 );
+
+export const fulfillAllRedemptions = defineCommand(async (scope) => {
+  const redemptions = await listUnfulfilledRedemptions(scope.executor, Number.MAX_SAFE_INTEGER);
+  await saveDecisions(scope, redemptions, { action: 'fulfill' });
+});
 
 /** A child's pending request is withdrawn with `reject`, which cannot reverse an approval made elsewhere. */
 export const undoTransaction = defineCommand(async (scope, { id, actor }: { id: string; actor: Actor }) => {

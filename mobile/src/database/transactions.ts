@@ -46,6 +46,10 @@ export function listUnfulfilledRedemptions(executor: Executor, limit: number): P
     .limit(limit);
 }
 
+export function countUnfulfilledRedemptions(executor: Executor): Promise<number> {
+  return executor.$count(transactions, IS_UNFULFILLED);
+}
+
 /** Every child's transactions on the days of `range`, oldest first. */
 export function listTransactionsInRange(executor: Executor, range: DateRange): Promise<Transaction[]> {
   return selectTransactions(executor)

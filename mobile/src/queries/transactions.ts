@@ -4,12 +4,14 @@ import { correctBalance, deductCredits, giveBonus } from '../commands/balanceCha
 import {
   approveTransaction,
   approveTransactions,
+  fulfillAllRedemptions,
   fulfillRedemption,
   rejectTransaction,
   undoTransaction,
 } from '../commands/decisions';
 import { transactions } from '../database/schema';
 import {
+  countUnfulfilledRedemptions,
   hasTransactions,
   listHistory,
   listPendingTransactions,
@@ -36,6 +38,7 @@ export function useApprovals() {
     read: async (executor) => ({
       pendingTransactions: await listPendingTransactions(executor),
       unfulfilledRedemptions: await listUnfulfilledRedemptions(executor, MAX_UNFULFILLED_COUNT),
+      unfulfilledCount: await countUnfulfilledRedemptions(executor),
     }),
   });
 }
@@ -83,4 +86,5 @@ export const useApproveTransaction = createCommandHook(approveTransaction);
 export const useApproveTransactions = createCommandHook(approveTransactions);
 export const useRejectTransaction = createCommandHook(rejectTransaction);
 export const useFulfillRedemption = createCommandHook(fulfillRedemption);
+export const useFulfillAllRedemptions = createCommandHook(fulfillAllRedemptions);
 export const useUndoTransaction = createCommandHook(undoTransaction);

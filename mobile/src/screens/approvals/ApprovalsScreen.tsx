@@ -17,16 +17,19 @@ import { useAllChildren } from '../../queries/children';
 import { useSyncNow } from '../../queries/sync';
 import { useApprovals } from '../../queries/transactions';
 import { createStyles } from '../../theme/createStyles';
+import { MarkAllGivenSheet } from './MarkAllGivenSheet';
 import { RejectContent } from './RejectContent';
 import { RequestCard } from './RequestCard';
 import { ToGiveRow } from './ToGiveRow';
 import { useDecisions } from './useDecisions';
 
+const UNFULFILLED_SECTION_KEY = 'To give';
+
 function buildSections(pendingTransactions: Transaction[], unfulfilledRedemptions: Transaction[]) {
   return [
     { key: 'Tasks', data: pendingTransactions.filter(({ kind }) => kind !== 'redeem') },
     { key: 'Rewards', data: pendingTransactions.filter(({ kind }) => kind === 'redeem') },
-    { key: 'To give', data: unfulfilledRedemptions },
+    { key: UNFULFILLED_SECTION_KEY, data: unfulfilledRedemptions },
   ].filter(({ data }) => data.length > 0);
 }
 
@@ -38,10 +41,25 @@ export function ApprovalsScreen({ navigation }: ParentScreenProps<'Approvals'>) 
   const approvalsQuery = useApprovals();
   const { isLocked, approveRequest, approveAllRequests, markGiven } = useDecisions();
   const [requestToReject, setRequestToReject] = useState<Transaction | null>(null);
+  const [isMarkAllOpen, setIsMarkAllOpen] = useState(false);
   const pendingTransactions = approvalsQuery.data?.pendingTransactions ?? [];
 
   const getChildName = ({ childId }: Transaction) =>
     allChildren.find(({ id }) => id === childId)?.name ?? 'Your child';
+
+  const renderHeading = (title: string, rowCount: number) =>
+    title === UNFULFILLED_SECTION_KEY && rowCount > 1 ? (
+      <View style={styles.headingWithAction}>
+        <View style={styles.headingTitle}>
+          <SectionHeading title={title} />
+        </View>
+        <PillButton label="Mark all given" variant="text" onPress={() => setIsMarkAllOpen(true)} />
+      </View>
+    ) : (
+      <View style={styles.heading}>
+        <SectionHeading title={title} detail={rowCount} />
+      </View>
+    );
 
   const renderTransaction = (transaction: Transaction, index: number, rowCount: number) => {
     const childName = getChildName(transaction);
@@ -77,13 +95,9 @@ export function ApprovalsScreen({ navigation }: ParentScreenProps<'Approvals'>) 
           <SectionList
             sections={buildSections(pendingTransactions, unfulfilledRedemptions)}
             stickySectionHeadersEnabled={false}
-            renderSectionHeader={({ section }) => (
-              <View style={styles.heading}>
-                <SectionHeading title={section.key} detail={section.data.length} />
-              </View>
-            )}
+            renderSectionHeader={({ section }) => renderHeading(section.key, section.data.length)}
             renderItem={({ item, index, section }) => (
-              <View pointerEvents={isLocked ? 'none' : 'auto'}>
+              <View collapsable={false} pointerEvents={isLocked ? 'none' : 'auto'}>
                 {renderTransaction(item, index, section.data.length)}
               </View>
             )}
@@ -106,10 +120,13 @@ export function ApprovalsScreen({ navigation }: ParentScreenProps<'Approvals'>) 
           <RejectContent transaction={requestToReject} childName={getChildName(requestToReject)} />
         </SheetFrame>
       )}
+      {isMarkAllOpen && <MarkAllGivenSheet onClose={() => setIsMarkAllOpen(false)} />}
     </Page>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
   heading: { paddingBottom: spacing.sm },
+  headingWithAction: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.xs },
+  headingTitle: { flex: 1, paddingBottom: spacing.xs },
 }));

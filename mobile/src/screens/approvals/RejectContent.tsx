@@ -53,6 +53,7 @@ export function RejectContent({ transaction, childName }: RejectContentProps) {
         control={control}
         name="note"
         label={`Note for ${childName} (optional)`}
+        placeholder={kind === 'redeem' ? 'Maybe at the weekend?' : 'What is left to do?'}
         returnKeyType="done"
       />
     </ConfirmContent>

@@ -16,26 +16,26 @@ import { NEUTRAL_COLORS } from '../../theme/palette';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useIsCompact } from '../../theme/useIsCompact';
 
-/** The way to Approvals: prominent while a child waits for a decision, quiet when rewards only need giving. */
+/** Opens Approvals: a highlighted card while requests are pending, or a plain row for unfulfilled redemptions. */
 export function ApprovalsCard() {
   const navigation = useParentNavigation();
   const { data: approvals } = useApprovals();
   const openApprovals = () => navigation.navigate('Approvals');
 
   if (!approvals) return null;
-  const { pendingTransactions, unfulfilledRedemptions } = approvals;
+  const { pendingTransactions, unfulfilledRedemptions, unfulfilledCount } = approvals;
   if (pendingTransactions.length > 0)
     return <WaitingCard transactions={pendingTransactions} onPress={openApprovals} />;
 
-  const [latestRedemption, ...otherRedemptions] = unfulfilledRedemptions;
+  const [latestRedemption] = unfulfilledRedemptions;
   if (!latestRedemption) return null;
   const { title } = latestRedemption;
   return (
     <RowCard>
       <ListRow
         hasChevron
-        title={`${formatCount(unfulfilledRedemptions.length, 'reward')} to give`}
-        subtitle={otherRedemptions.length > 0 ? `${title} and ${otherRedemptions.length} more` : title}
+        title={`${formatCount(unfulfilledCount, 'reward')} to give`}
+        subtitle={unfulfilledCount > 1 ? `${title} and ${formatNumber(unfulfilledCount - 1)} more` : title}
         leading={<ControlIconTile icon="gift" hue="pink" size={44} />}
         onPress={openApprovals}
       />

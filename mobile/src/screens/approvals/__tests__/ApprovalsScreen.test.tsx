@@ -131,6 +131,15 @@ it('removes a reward that is marked given', async () => {
   expect(await screen.findByText('All caught up')).toBeOnTheScreen();
 });
 
+it('marks all of 101 rewards given, including the one that is not listed', async () => {
+  await openApprovals(Array.from({ length: 101 }, () => buildRedemption(maya, movie)));
+
+  await pressButton('Mark all given');
+  await pressButton('Yes, all given');
+
+  expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+});
+
 it('removes a request that a co-parent approves', async () => {
   const { api } = await openApprovals([pendingReading]);
 

@@ -102,6 +102,14 @@ describe('approvals card', () => {
     ).toBeOnTheScreen();
   });
 
+  it('counts more rewards to give than Approvals lists', async () => {
+    const transactions = Array.from({ length: 101 }, () => buildRedemption(maya, movie));
+
+    await renderApp({ children: [maya], transactions });
+
+    expect(await screen.findByText('101 rewards to give')).toBeOnTheScreen();
+  });
+
   it('leads to a reward that only needs giving', async () => {
     await renderApp({ children: [maya], transactions: [buildRedemption(maya, movie)] });
 
