@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Page } from '../../components/layout/Page';
 import { useParentNavigation } from '../../navigation/types';
-import { useActiveChildren, useAllChildren, useChild } from '../../queries/children';
+import { useActiveChildren, useAllChildren } from '../../queries/children';
 import { useSyncNow } from '../../queries/sync';
 import { RecoveryCodeOffer } from '../account/RecoveryCodeOffer';
 import { NoChildrenState } from '../children/NoChildrenState';
@@ -21,7 +21,9 @@ export function DashboardScreen() {
   const syncNow = useSyncNow();
   const showUndoSnackbar = useUndoSnackbar();
   const [openAction, setOpenAction] = useState<{ action: QuickAction; childId: string } | null>(null);
-  const actionChild = useChild(openAction?.childId);
+  const actionChild = activeChildren.find(({ id }) => id === openAction?.childId);
+  // Another device can archive or delete the child while their sheet is open.
+  if (openAction && !actionChild) setOpenAction(null);
 
   return (
     <Page isWide header={<DashboardHeader />} onRefresh={syncNow.mutateAsync}>

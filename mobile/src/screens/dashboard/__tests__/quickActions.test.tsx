@@ -18,12 +18,20 @@ const reading = buildTask({ childIds: [maya.id] });
 const movie = buildReward();
 
 async function openSheet(buttonName: string, options: AppOptions = {}) {
-  const { readDatabase } = await renderApp({ children: [maya], ...options });
+  const { api, readDatabase } = await renderApp({ children: [maya], ...options });
   await pressButton(buttonName);
   const readHistory = () =>
     readDatabase((executor) => listHistory(executor, { childId: maya.id, cursor: null, limit: 10 }));
-  return { readHistory };
+  return { api, readHistory };
 }
+
+it('closes when another device archives the child', async () => {
+  const { api } = await openSheet('Deduct from Maya');
+
+  api.sendRecords({ children: [{ ...maya, archived: true }] });
+
+  await waitFor(() => expect(screen.queryByText('Deduct stars')).not.toBeOnTheScreen());
+});
 
 describe('Complete task…', () => {
   const openTasks = (options?: AppOptions) =>
