@@ -25,7 +25,7 @@ export function ReorderableCell({
   const styles = useStyles();
   return (
     // A collapsed view would be created when the drag starts, which detaches the handle during the touch.
-    <View collapsable={false} style={isDragged && styles.dragged}>
+    <View collapsable={false} style={[isFirst && styles.first, isDragged && styles.dragged]}>
       <RowCardCell isFirst={isFirst} isLast={isLast}>
         <View style={styles.row}>
           <View style={styles.content}>{children}</View>
@@ -45,6 +45,8 @@ export function ReorderableCell({
 }
 
 const useStyles = createStyles(({ radius, shadows, spacing, touchSize }) => ({
+  // Offsets the top border, so that no cell's measured height changes during a drag.
+  first: { marginTop: -1 },
   dragged: {
     borderRadius: radius.card,
     boxShadow: shadows.floating,

@@ -5,6 +5,7 @@ import { RowCard } from '../../components/layout/RowCard';
 import { SectionHeading } from '../../components/layout/SectionHeading';
 import type { ParentScreenProps } from '../../navigation/types';
 import { useActiveChildren, useAllChildren } from '../../queries/children';
+import { useSyncNow } from '../../queries/sync';
 import { ActiveChildren } from './ActiveChildren';
 import { ChildRow } from './ChildRow';
 import { NoChildrenState } from './NoChildrenState';
@@ -14,6 +15,7 @@ export function ChildrenScreen({ navigation }: ParentScreenProps<'Children'>) {
   const activeChildren = useActiveChildren();
   const archivedChildren = useAllChildren().filter((child) => child.archived);
   const { restoreChild } = useChildStatusActions();
+  const syncNow = useSyncNow();
   const hasActiveChildren = activeChildren.length > 0;
 
   return (
@@ -24,6 +26,7 @@ export function ChildrenScreen({ navigation }: ParentScreenProps<'Children'>) {
           <FloatingButton label="Add child" onPress={() => navigation.navigate('ChildEditor', {})} />
         )
       }
+      onRefresh={syncNow.mutateAsync}
     >
       {hasActiveChildren ? (
         <ActiveChildren profiles={activeChildren} />

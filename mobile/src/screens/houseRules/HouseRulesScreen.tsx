@@ -8,17 +8,20 @@ import { Page } from '../../components/layout/Page';
 import { PageHeader } from '../../components/layout/PageHeader';
 import { RowCardCell } from '../../components/layout/RowCardCell';
 import { usePageContentStyle } from '../../components/layout/usePageContentStyle';
+import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import { formatCredits } from '../../domain/currency';
 import type { HouseRule } from '../../domain/entities';
 import type { ParentScreenProps } from '../../navigation/types';
 import { useFamily } from '../../queries/family';
 import { useHouseRules } from '../../queries/houseRules';
+import { useSyncNow } from '../../queries/sync';
 import { HouseRuleSuggestions } from './HouseRuleSuggestions';
 
 export function HouseRulesScreen({ navigation }: ParentScreenProps<'HouseRules'>) {
   const family = useFamily();
   const houseRules = useHouseRules();
   const contentStyle = usePageContentStyle({ hasFloatingAction: true });
+  const refreshControl = useRefreshControl(useSyncNow().mutateAsync);
 
   const renderRule = ({ item, index }: ListRenderItemInfo<HouseRule>) => (
     <RowCardCell isFirst={index === 0} isLast={index === houseRules.length - 1}>
@@ -60,6 +63,7 @@ export function HouseRulesScreen({ navigation }: ParentScreenProps<'HouseRules'>
           )
         }
         ListFooterComponent={HouseRuleSuggestions}
+        refreshControl={refreshControl}
         contentContainerStyle={contentStyle}
       />
     </Page>

@@ -9,6 +9,7 @@ import { ReorderableList } from '../../components/layout/ReorderableList';
 import { RowCard } from '../../components/layout/RowCard';
 import { usePageContentStyle } from '../../components/layout/usePageContentStyle';
 import type { Child } from '../../domain/entities';
+import { useSyncNow } from '../../queries/sync';
 import { useServices } from '../../services/ServicesContext';
 import { InactiveSheet } from './InactiveSheet';
 import { RecordListHeader } from './RecordListHeader';
@@ -44,6 +45,7 @@ export function RecordListPage<Entity extends AssignableRecord>({
   restore,
 }: RecordListPageProps<Entity>) {
   const { playHaptic } = useServices();
+  const syncNow = useSyncNow();
   const contentStyle = usePageContentStyle({ hasFloatingAction: true });
   const { selectedChild, filterProps } = useChildFilter();
   const [openSheet, setOpenSheet] = useState<'templates' | 'inactive' | null>(null);
@@ -93,6 +95,7 @@ export function RecordListPage<Entity extends AssignableRecord>({
         )}
         onReorder={reorder.mutate}
         onDragStep={() => playHaptic('selection')}
+        onRefresh={syncNow.mutateAsync}
         emptyState={
           <EmptyState
             title={selectedChild ? `No ${noun}s for ${selectedChild.name}` : `No ${noun}s yet`}
