@@ -7,7 +7,7 @@ import { FormNumberStepper } from '../../components/forms/FormNumberStepper';
 import { createWholeNumberSchema } from '../../components/forms/wholeNumber';
 import { Card } from '../../components/layout/Card';
 import type { HouseRuleDraft } from '../../domain/drafts';
-import { INTEGER_RANGE, MAX_TEXT_LENGTH } from '../../domain/limits';
+import { INTEGER_RANGE, MAX_RECORD_COUNT, MAX_TEXT_LENGTH } from '../../domain/limits';
 import { createTextSchema } from '../../domain/validation';
 import type { ParentScreenProps } from '../../navigation/types';
 import {
@@ -16,6 +16,7 @@ import {
   useHouseRules,
   useUpdateHouseRule,
 } from '../../queries/houseRules';
+import { CountLimitNotice } from '../records/CountLimitNotice';
 import { RecordEditorPage } from '../records/RecordEditorPage';
 import { TitleAndIconFields } from '../records/TitleAndIconFields';
 
@@ -28,7 +29,9 @@ const houseRuleSchema = z.object({
 });
 
 export function HouseRuleEditorScreen({ route }: ParentScreenProps<'HouseRuleEditor'>) {
-  const houseRule = useHouseRules().find(({ id }) => id === route.params.houseRuleId);
+  const { houseRuleId } = route.params;
+  const houseRules = useHouseRules();
+  const houseRule = houseRules.find(({ id }) => id === houseRuleId);
   const writes = { create: useCreateHouseRule(), update: useUpdateHouseRule(), remove: useDeleteHouseRule() };
 
   const [initialDraft] = useState<HouseRuleDraft>(houseRule ?? NEW_RULE_DRAFT);
@@ -39,6 +42,13 @@ export function HouseRuleEditorScreen({ route }: ParentScreenProps<'HouseRuleEdi
 
   return (
     <RecordEditorPage noun="rule" record={houseRule} initialDraft={initialDraft} form={form} writes={writes}>
+      {houseRuleId === undefined && (
+        <CountLimitNotice
+          activeCount={houseRules.length}
+          maxCount={MAX_RECORD_COUNT.houseRules}
+          pluralName="house rules"
+        />
+      )}
       <Card>
         <TitleAndIconFields placeholder="What isn't OK?" />
         <FormNumberStepper

@@ -47,9 +47,9 @@ export function RecordEditorPage<Values extends FieldValues, Draft extends { tit
   const [isNew] = useState(record === undefined);
   const [recordToRemove, setRecordToRemove] = useState<EditableRecord | null>(null);
 
-  const isSaving = create.isPending || update.isPending;
+  const isSaving = [create, update, restore].some((write) => write?.isPending);
   const isRemovedHere = remove.isPending || remove.isSuccess;
-  const isInactive = record?.active === false;
+  const isInactive = record?.active === false && !isRemovedHere;
 
   const finishEditing = (message: string) => {
     setRecordToRemove(null);
@@ -61,8 +61,13 @@ export function RecordEditorPage<Values extends FieldValues, Draft extends { tit
   const submitUpdate = useSingleSubmit(update, () => finishEditing(`${capitalizeText(noun)} saved`));
 
   const saveDraft = (draft: Draft) => {
-    if (record) submitUpdate({ id: record.id, fields: pickChangedFields(initialDraft, draft) });
-    else submitCreate(draft);
+    if (!record) {
+      submitCreate(draft);
+      return;
+    }
+    const saveEdits = () => submitUpdate({ id: record.id, fields: pickChangedFields(initialDraft, draft) });
+    if (isInactive) restore?.mutate(record.id, { onSuccess: saveEdits });
+    else saveEdits();
   };
 
   const removeButton = record && !isInactive && (
@@ -80,7 +85,7 @@ export function RecordEditorPage<Values extends FieldValues, Draft extends { tit
       }
       footer={
         <Button
-          label={`Save ${noun}`}
+          label={isInactive ? 'Save and restore' : `Save ${noun}`}
           isLoading={isSaving}
           onPress={() => void form.handleSubmit(saveDraft)()}
         />
@@ -93,13 +98,11 @@ export function RecordEditorPage<Values extends FieldValues, Draft extends { tit
           message={`This ${noun} was removed on another device. Saving adds it again.`}
         />
       )}
-      {isInactive && !isRemovedHere && (
+      {isInactive && (
         <NoticeBanner
           tone="warning"
           icon="eye-off-outline"
-          message={`This ${noun} is inactive`}
-          detail="Restore"
-          onPress={() => restore?.mutate(record.id)}
+          message={`This ${noun} is inactive, so children can't see it.`}
         />
       )}
       <FormProvider {...form}>{children}</FormProvider>

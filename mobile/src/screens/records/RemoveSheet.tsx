@@ -1,6 +1,7 @@
 import { IconTile } from '../../components/display/IconTile';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useHasTransactions } from '../../queries/transactions';
+import { useSingleSubmit } from '../../utils/useSingleSubmit';
 import type { EditableRecord, RecordNoun, RecordWrite } from './types';
 
 interface RemoveSheetProps {
@@ -13,19 +14,19 @@ interface RemoveSheetProps {
 
 export function RemoveSheet({ noun, record, remove, onRemoved, onClose }: RemoveSheetProps) {
   const { data: hasHistory = true, isPending } = useHasTransactions(record.id);
-  if (isPending) return null;
-
   const { message, confirmLabel, outcome } = describeRemoval(noun, hasHistory);
+  const submitRemoval = useSingleSubmit(remove, () => onRemoved(`${record.title} ${outcome}`));
+  if (isPending) return null;
 
   return (
     <ConfirmSheet
       isDestructive
       illustration={<IconTile icon={record.icon} size={64} />}
-      title={`Remove ${record.title}?`}
+      title={`Remove “${record.title}”?`}
       message={message}
       confirmLabel={confirmLabel}
       isLoading={remove.isPending}
-      onConfirm={() => remove.mutate(record.id, { onSuccess: () => onRemoved(`${record.title} ${outcome}`) })}
+      onConfirm={() => submitRemoval(record.id)}
       onClose={onClose}
     />
   );

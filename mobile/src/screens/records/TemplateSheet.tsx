@@ -7,6 +7,7 @@ import { ListRow } from '../../components/layout/ListRow';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { Sheet } from '../../components/sheets/Sheet';
 import { getAge } from '../../domain/age';
+import { findActiveCopy } from '../../domain/templateCopies';
 import { useToday } from '../../queries/time';
 import type { AssignableRecord, EditorSource, RecordSummary } from './types';
 import { useChildFilter } from './useChildFilter';
@@ -69,6 +70,5 @@ function CopyStatus({ isActive }: { isActive: boolean }) {
 
 /** Two offline devices can each copy a template, so an active copy takes precedence. */
 function findCopy(records: AssignableRecord[], templateId: string): AssignableRecord | undefined {
-  const copies = records.filter((record) => record.templateId === templateId);
-  return copies.find((copy) => copy.active) ?? copies[0];
+  return findActiveCopy(records, templateId) ?? records.find((record) => record.templateId === templateId);
 }

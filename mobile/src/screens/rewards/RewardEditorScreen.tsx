@@ -8,7 +8,7 @@ import { FormNumberStepper } from '../../components/forms/FormNumberStepper';
 import { Card } from '../../components/layout/Card';
 import { RowCard } from '../../components/layout/RowCard';
 import type { RewardDraft } from '../../domain/drafts';
-import { INTEGER_RANGE } from '../../domain/limits';
+import { INTEGER_RANGE, MAX_RECORD_COUNT } from '../../domain/limits';
 import type { ParentScreenProps } from '../../navigation/types';
 import {
   useCreateReward,
@@ -18,6 +18,7 @@ import {
   useUpdateReward,
 } from '../../queries/rewards';
 import { ChildChips } from '../records/ChildChips';
+import { CountLimitNotice } from '../records/CountLimitNotice';
 import { FieldCard } from '../records/FieldCard';
 import { RecordEditorPage } from '../records/RecordEditorPage';
 import { TitleAndIconFields } from '../records/TitleAndIconFields';
@@ -26,7 +27,8 @@ import { StockCard } from './StockCard';
 
 export function RewardEditorScreen({ route }: ParentScreenProps<'RewardEditor'>) {
   const { rewardId, templateId } = route.params;
-  const reward = useRewards().find(({ id }) => id === rewardId);
+  const rewards = useRewards();
+  const reward = rewards.find(({ id }) => id === rewardId);
   const writes = {
     create: useCreateReward(),
     update: useUpdateReward(),
@@ -45,6 +47,13 @@ export function RewardEditorScreen({ route }: ParentScreenProps<'RewardEditor'>)
 
   return (
     <RecordEditorPage noun="reward" record={reward} initialDraft={initialDraft} form={form} writes={writes}>
+      {rewardId === undefined && (
+        <CountLimitNotice
+          activeCount={rewards.filter(({ active }) => active).length}
+          maxCount={MAX_RECORD_COUNT.rewards}
+          pluralName="rewards"
+        />
+      )}
       <Card>
         <TitleAndIconFields placeholder="What's the treat?" />
         <FormNumberStepper hasCoin control={control} name="cost" label="Cost" {...INTEGER_RANGE.rewardCost} />

@@ -18,7 +18,7 @@ export function AssigneesCard() {
           <ChildChips childIds={childIds.value} onChange={childIds.onChange} />
         </ChipGroup>
       ) : (
-        <FieldMessage hint="Add a child on the Dashboard, then choose them here." />
+        <FieldMessage hint="No children yet. You can give them this task when you add them." />
       )}
       <FieldMessage error={childIds.error} />
       <HiddenByAgeNotice assignment={task} />

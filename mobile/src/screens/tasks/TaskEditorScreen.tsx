@@ -5,10 +5,11 @@ import { FormNumberStepper } from '../../components/forms/FormNumberStepper';
 import { Card } from '../../components/layout/Card';
 import type { TaskDraft } from '../../domain/drafts';
 import type { Frequency } from '../../domain/entities';
-import { INTEGER_RANGE } from '../../domain/limits';
+import { INTEGER_RANGE, MAX_RECORD_COUNT } from '../../domain/limits';
 import type { ParentScreenProps } from '../../navigation/types';
 import { useActiveChildren } from '../../queries/children';
 import { useCreateTask, useRemoveTask, useRestoreTask, useTasks, useUpdateTask } from '../../queries/tasks';
+import { CountLimitNotice } from '../records/CountLimitNotice';
 import { RecordEditorPage } from '../records/RecordEditorPage';
 import { TitleAndIconFields } from '../records/TitleAndIconFields';
 import { AssigneesCard } from './AssigneesCard';
@@ -18,7 +19,8 @@ import { TaskOptionsCard } from './TaskOptionsCard';
 
 export function TaskEditorScreen({ route }: ParentScreenProps<'TaskEditor'>) {
   const { taskId, templateId } = route.params;
-  const task = useTasks().find(({ id }) => id === taskId);
+  const tasks = useTasks();
+  const task = tasks.find(({ id }) => id === taskId);
   const childIds = useActiveChildren().map((child) => child.id);
   const writes = {
     create: useCreateTask(),
@@ -30,7 +32,7 @@ export function TaskEditorScreen({ route }: ParentScreenProps<'TaskEditor'>) {
   const [initialDraft] = useState<TaskDraft>(() => task ?? buildNewTaskDraft(templateId, childIds));
   const [isApprovalChosen, setIsApprovalChosen] = useState(task !== undefined);
   const form = useForm({
-    resolver: zodResolver(createTaskSchema({ hasChildren: childIds.length > 0 })),
+    resolver: zodResolver(createTaskSchema(childIds)),
     defaultValues: { ...initialDraft, value: String(initialDraft.value) },
   });
 
@@ -42,6 +44,13 @@ export function TaskEditorScreen({ route }: ParentScreenProps<'TaskEditor'>) {
 
   return (
     <RecordEditorPage noun="task" record={task} initialDraft={initialDraft} form={form} writes={writes}>
+      {taskId === undefined && (
+        <CountLimitNotice
+          activeCount={tasks.filter(({ active }) => active).length}
+          maxCount={MAX_RECORD_COUNT.tasks}
+          pluralName="tasks"
+        />
+      )}
       <Card>
         <TitleAndIconFields placeholder="What's the job?" />
         <FormNumberStepper

@@ -9,8 +9,11 @@ import { INTEGER_RANGE, MAX_TEXT_LENGTH } from '../../domain/limits';
 import { getRecurrence } from '../../domain/schedule';
 import { createTextSchema } from '../../domain/validation';
 
-/** A family with no children yet can prepare tasks that are assigned to nobody. */
-export function createTaskSchema({ hasChildren }: { hasChildren: boolean }) {
+export function createTaskSchema(activeChildIds: string[]) {
+  // A family with no children yet can prepare tasks that are assigned to nobody.
+  const hasRequiredAssignee = (childIds: string[]) =>
+    activeChildIds.length === 0 || childIds.some((id) => activeChildIds.includes(id));
+
   return (
     z
       .object({
@@ -19,7 +22,7 @@ export function createTaskSchema({ hasChildren }: { hasChildren: boolean }) {
         value: createWholeNumberSchema(INTEGER_RANGE.taskValue),
         frequency: z.enum(['daily', 'weekly', 'unlimited']),
         weekdays: z.array(z.number()),
-        childIds: z.array(z.string()).min(hasChildren ? 1 : 0, 'Choose at least one child'),
+        childIds: z.array(z.string()).refine(hasRequiredAssignee, 'Choose at least one child'),
         needsApproval: z.boolean(),
         minAge: z.number().nullable(),
         maxAge: z.number().nullable(),

@@ -50,6 +50,14 @@ it('deletes a rule', async () => {
   expect(await screen.findByRole('heading', { name: 'No house rules yet' })).toBeOnTheScreen();
 });
 
+it('says that the limit is reached as soon as the editor opens', async () => {
+  await renderHouseRules(Array.from({ length: MAX_RECORD_COUNT.houseRules }, () => buildHouseRule()));
+
+  await pressButton('New rule');
+
+  expect(screen.getByText(/^You've reached the limit of 100 house rules/)).toBeOnTheScreen();
+});
+
 it('refuses a rule beyond the limit and keeps the editor open', async () => {
   await renderHouseRules(Array.from({ length: MAX_RECORD_COUNT.houseRules }, () => buildHouseRule()));
 

@@ -93,6 +93,17 @@ describe('validation', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('Choose at least one child');
   });
 
+  it('does not accept an archived child as the only assignee', async () => {
+    const children = [maya, { ...sam, archived: true }];
+    await renderTab('Tasks', { children, tasks: [buildTask({ childIds: [maya.id, sam.id] })] });
+    await pressButton(/^Reading time/);
+    await toggleCheckbox('Maya');
+
+    await pressButton('Save task');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Choose at least one child');
+  });
+
   it('requires a weekday for a daily task', async () => {
     await openMondayTask();
     await toggleCheckbox('Monday');

@@ -141,13 +141,13 @@ describe('templates', () => {
     expect(screen.queryByText('Homework')).not.toBeOnTheScreen();
   });
 
-  it('restores the inactive copy of a template from its editor', async () => {
+  it('restores the inactive copy of a template on saving it', async () => {
     await renderTasks({ templateId: 'reading-time', active: false });
     await pressButton('From template');
     await pressButton(/^Reading time/);
 
-    await pressButton(/This task is inactive/);
+    await pressButton('Save and restore');
 
-    expect(await screen.findByRole('button', { name: 'Remove' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Reading time, 5 stars/ })).toBeOnTheScreen();
   });
 });
