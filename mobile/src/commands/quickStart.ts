@@ -1,5 +1,6 @@
 import { rewardRepository, taskRepository } from '../database/records';
 import type { RewardDraft, TaskDraft } from '../domain/drafts';
+import type { Task } from '../domain/entities';
 import { findActiveCopy } from '../domain/templateCopies';
 import { isRewardAssigned } from '../domain/visibility';
 import { defineCommand, type WriteScope } from './context';
@@ -8,12 +9,14 @@ import { editTask, insertTask } from './tasks';
 
 interface QuickStart {
   childId: string;
-  tasks: TaskDraft[];
+  tasks: (Task | TaskDraft)[];
   rewards: RewardDraft[];
 }
 
-async function assignTask(scope: WriteScope, draft: TaskDraft, childId: string): Promise<void> {
-  const copy = findActiveCopy(await taskRepository.list(scope.executor), draft.templateId);
+async function assignTask(scope: WriteScope, draft: Task | TaskDraft, childId: string): Promise<void> {
+  const tasks = await taskRepository.list(scope.executor);
+  const copy =
+    'id' in draft ? tasks.find(({ id }) => id === draft.id) : findActiveCopy(tasks, draft.templateId);
   if (!copy) {
     await insertTask(scope, { ...draft, childIds: [childId] });
   } else if (!copy.childIds.includes(childId)) {
@@ -30,7 +33,7 @@ async function assignReward(scope: WriteScope, draft: RewardDraft, childId: stri
   }
 }
 
-/** Gives a child tasks and rewards from templates. A template that is in use is shared, not copied again. */
+/** Gives a child tasks and rewards. A stored task, or a template that is in use, is shared and not copied. */
 export const applyQuickStart = defineCommand(async (scope, { childId, tasks, rewards }: QuickStart) => {
   for (const draft of tasks) await assignTask(scope, draft, childId);
   for (const draft of rewards) await assignReward(scope, draft, childId);

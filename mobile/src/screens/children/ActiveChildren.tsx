@@ -14,19 +14,14 @@ import { useChildStatusActions } from './useChildStatusActions';
 export function ActiveChildren({ profiles }: { profiles: Child[] }) {
   const today = useToday();
   const { resumeChildren } = useChildStatusActions();
-  const [pauseTarget, setPauseTarget] = useState<{ name: string; childIds: string[] } | null>(null);
+  const [pauseTarget, setPauseTarget] = useState<Child | 'everyone' | null>(null);
   const pausedChildren = profiles.filter((child) => isPaused(child, today));
 
   const renderChild = (child: Child) =>
     isPaused(child, today) ? (
       <ChildRow key={child.id} child={child} actionLabel="Resume" onAction={() => resumeChildren([child])} />
     ) : (
-      <ChildRow
-        key={child.id}
-        child={child}
-        actionLabel="Pause"
-        onAction={() => setPauseTarget({ name: child.name, childIds: [child.id] })}
-      />
+      <ChildRow key={child.id} child={child} actionLabel="Pause" onAction={() => setPauseTarget(child)} />
     );
 
   return (
@@ -37,9 +32,9 @@ export function ActiveChildren({ profiles }: { profiles: Child[] }) {
           <ListRow
             hasChevron
             title="Pause everyone"
-            subtitle="For holidays. Streaks are kept."
+            subtitle="For a family holiday"
             leading={<ControlIconTile icon="pause" hue="blue" size={44} />}
-            onPress={() => setPauseTarget({ name: 'everyone', childIds: profiles.map(({ id }) => id) })}
+            onPress={() => setPauseTarget('everyone')}
           />
           {pausedChildren.length > 1 && (
             <ListRow
@@ -53,7 +48,11 @@ export function ActiveChildren({ profiles }: { profiles: Child[] }) {
       )}
       {pauseTarget && (
         <SheetFrame onClose={() => setPauseTarget(null)}>
-          <PauseContent {...pauseTarget} />
+          {pauseTarget === 'everyone' ? (
+            <PauseContent name="everyone" childIds={profiles.map(({ id }) => id)} />
+          ) : (
+            <PauseContent name={pauseTarget.name} childIds={[pauseTarget.id]} />
+          )}
         </SheetFrame>
       )}
     </>

@@ -8,11 +8,13 @@ import { Page } from '../../components/layout/Page';
 import { PageHeader } from '../../components/layout/PageHeader';
 import { SheetFrame } from '../../components/sheets/SheetFrame';
 import type { Child } from '../../domain/entities';
+import { MAX_RECORD_COUNT } from '../../domain/limits';
 import { useParentNavigation, type ParentScreenProps } from '../../navigation/types';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useActiveChildren, useChild } from '../../queries/children';
 import { useToday } from '../../queries/time';
 import { useSingleSubmit } from '../../utils/useSingleSubmit';
+import { CountLimitNotice } from '../records/CountLimitNotice';
 import { AppearanceFields } from './editor/AppearanceFields';
 import {
   buildChildValues,
@@ -87,6 +89,13 @@ function ChildEditor({ initialChild }: { initialChild: Child | undefined }) {
         />
       }
     >
+      {isNewChild && (
+        <CountLimitNotice
+          activeCount={siblings.length}
+          maxCount={MAX_RECORD_COUNT.children}
+          pluralName="children"
+        />
+      )}
       <ProfileFields form={form} isNewChild={isNewChild} />
       <AppearanceFields form={form} />
       <DisplayModeField form={form} />

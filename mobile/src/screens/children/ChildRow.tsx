@@ -20,13 +20,14 @@ export function ChildRow({ child, actionLabel, onAction }: ChildRowProps) {
   const styles = useStyles();
   const navigation = useParentNavigation();
   const today = useToday();
+  const pauseText = child.archived ? null : describePause(child, today);
 
   return (
     <View style={styles.row}>
       <View style={styles.profile}>
         <ListRow
           title={child.name}
-          subtitle={describePause(child, today) ?? `Age ${getAge(child, today)}`}
+          subtitle={pauseText ?? `Age ${getAge(child, today)}`}
           leading={<ChildAvatar child={child} />}
           onPress={() => navigation.navigate('ChildDetail', { childId: child.id })}
         />

@@ -23,9 +23,10 @@ interface PauseContentProps {
   /** The child's name, or "everyone". */
   name: string;
   childIds: string[];
+  onBack?: () => void;
 }
 
-export function PauseContent({ name, childIds }: PauseContentProps) {
+export function PauseContent({ name, childIds, onBack }: PauseContentProps) {
   const today = useToday();
   const { showSnackbar } = useSnackbar();
   const [chosenDate, setChosenDate] = useState(today);
@@ -44,6 +45,7 @@ export function PauseContent({ name, childIds }: PauseContentProps) {
     <SheetContent
       title={`Pause ${name}`}
       subtitle="Hides tasks and keeps streaks"
+      onBack={onBack}
       footer={
         <>
           <Text variant="footnote" color="textSecondary" align="center">

@@ -125,3 +125,13 @@ describe('history', () => {
     ).toBeOnTheScreen();
   });
 });
+
+it.each([/^Pause tasks/, /^Correct balance/])('goes back to More options from %s', async (optionName) => {
+  await openDetail();
+  await pressButton('More options');
+  await pressButton(optionName);
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'More options' })).toBeOnTheScreen();
+});

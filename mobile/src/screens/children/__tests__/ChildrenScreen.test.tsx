@@ -23,6 +23,12 @@ it('pauses everyone for a preset period', async () => {
   expect(await screen.findAllByText('Paused until Tue 12 Jan')).toHaveLength(2);
 });
 
+it('shows no pause for an archived child', async () => {
+  await openChildren([maya, { ...leo, pauses, archived: true }]);
+
+  expect(screen.queryByText(/^Paused until/)).not.toBeOnTheScreen();
+});
+
 it('pauses one child until a date in another month', async () => {
   await openChildren([maya, leo]);
 

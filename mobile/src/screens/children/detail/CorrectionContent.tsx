@@ -9,7 +9,11 @@ import { useCorrectBalance } from '../../../queries/transactions';
 import { AmountForm } from '../AmountForm';
 import type { ChildActionProps } from '../ChildSheetContent';
 
-export function CorrectionContent({ child, onSaved }: ChildActionProps) {
+interface CorrectionContentProps extends ChildActionProps {
+  onBack: () => void;
+}
+
+export function CorrectionContent({ child, onSaved, onBack }: CorrectionContentProps) {
   const family = useFamily();
   const { showSnackbar } = useSnackbar();
   const balanceQuery = useBalance(child.id);
@@ -39,6 +43,7 @@ export function CorrectionContent({ child, onSaved }: ChildActionProps) {
           onSubmit={({ amount, reason }) =>
             submitCorrection({ childId: child.id, newBalance: amount, reason })
           }
+          onBack={onBack}
         />
       )}
     </QueryContent>

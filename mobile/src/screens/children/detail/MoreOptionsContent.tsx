@@ -11,9 +11,10 @@ import { CorrectionContent } from './CorrectionContent';
 export function MoreOptionsContent({ child, onSaved }: ChildActionProps) {
   const pauseText = describePause(child, useToday());
   const [step, setStep] = useState<'menu' | 'pause' | 'correction'>('menu');
+  const showMenu = () => setStep('menu');
 
-  if (step === 'pause') return <PauseContent name={child.name} childIds={[child.id]} />;
-  if (step === 'correction') return <CorrectionContent child={child} onSaved={onSaved} />;
+  if (step === 'pause') return <PauseContent name={child.name} childIds={[child.id]} onBack={showMenu} />;
+  if (step === 'correction') return <CorrectionContent child={child} onSaved={onSaved} onBack={showMenu} />;
   return (
     <ChildSheetContent child={child} title="More options">
       <RowGroup>

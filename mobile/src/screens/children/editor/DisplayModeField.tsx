@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { OptionRow } from '../../../components/controls/OptionRow';
@@ -10,7 +10,7 @@ import { Sheet } from '../../../components/sheets/Sheet';
 import { getDisplayMode } from '../../../domain/age';
 import type { DisplayMode } from '../../../domain/entities';
 import { useToday } from '../../../queries/time';
-import { createBirthYearSchema, type ChildForm } from './childForm';
+import { useBirthYear, type ChildForm } from './childForm';
 
 const DISPLAY_MODES: Record<DisplayMode, { title: string; subtitle: string }> = {
   preReader: { title: 'Pre-reader', subtitle: 'Big tiles, picture PIN keys and read aloud' },
@@ -22,9 +22,7 @@ const DISPLAY_MODE_NAMES = Object.keys(DISPLAY_MODES) as DisplayMode[];
 export function DisplayModeField({ form: { control } }: { form: ChildForm }) {
   const today = useToday();
   const { field } = useController({ control, name: 'displayMode' });
-  const { data: birthYear } = createBirthYearSchema(today).safeParse(
-    useWatch({ control, name: 'birthYear' }),
-  );
+  const birthYear = useBirthYear(control);
   const modeByAge = birthYear === undefined ? null : getDisplayMode({ birthYear, displayMode: null }, today);
 
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -6,7 +6,7 @@ import { Card } from '../../../components/layout/Card';
 import { getAge } from '../../../domain/age';
 import { useToday } from '../../../queries/time';
 import { createStyles } from '../../../theme/createStyles';
-import { createBirthYearSchema, type ChildForm } from './childForm';
+import { useBirthYear, type ChildForm } from './childForm';
 import { PinPictureGuide } from './PinPictureGuide';
 
 interface ProfileFieldsProps {
@@ -17,8 +17,8 @@ interface ProfileFieldsProps {
 export function ProfileFields({ form: { control, setFocus }, isNewChild }: ProfileFieldsProps) {
   const styles = useStyles();
   const today = useToday();
-  const [avatarId, color, birthYearText] = useWatch({ control, name: ['avatarId', 'color', 'birthYear'] });
-  const { data: birthYear } = createBirthYearSchema(today).safeParse(birthYearText);
+  const [avatarId, color] = useWatch({ control, name: ['avatarId', 'color'] });
+  const birthYear = useBirthYear(control);
 
   return (
     <Card>
@@ -29,6 +29,7 @@ export function ProfileFields({ form: { control, setFocus }, isNewChild }: Profi
             control={control}
             name="name"
             label="Name"
+            autoFocus={isNewChild}
             autoCapitalize="words"
             autoComplete="off"
             autoCorrect={false}
@@ -60,7 +61,7 @@ export function ProfileFields({ form: { control, setFocus }, isNewChild }: Profi
             control={control}
             name="pin"
             label={isNewChild ? 'PIN' : 'New PIN'}
-            hint={isNewChild ? '4 digits, for the kiosk' : 'Leave empty to keep it'}
+            hint={isNewChild ? '4 digits of their own' : 'Leave empty to keep it'}
             inputMode="numeric"
             autoComplete="off"
             returnKeyType="done"

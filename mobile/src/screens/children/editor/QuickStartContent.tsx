@@ -20,6 +20,7 @@ import { useApplyQuickStart } from '../../../queries/children';
 import { useRewards } from '../../../queries/rewards';
 import { useTasks } from '../../../queries/tasks';
 import { useToday } from '../../../queries/time';
+import { toggleItem } from '../../../utils/toggleItem';
 import { buildQuickStartOffer } from './quickStartOffer';
 
 export function QuickStartContent({ child }: { child: Child }) {
@@ -39,20 +40,16 @@ export function QuickStartContent({ child }: { child: Child }) {
     showSnackbar({ message: `Added ${selectionText} for ${child.name}` }),
   );
 
-  const renderOption = (draft: TaskDraft | RewardDraft, amount: number, subtitle?: string) => (
+  const renderOption = (draft: TaskDraft | RewardDraft, index: number) => (
     <OptionRow
-      key={draft.templateId}
+      key={index}
       role="checkbox"
       title={draft.title}
-      subtitle={subtitle}
+      subtitle={'cost' in draft ? undefined : describeSchedule(draft)}
       leading={<IconTile icon={draft.icon} size={40} />}
-      trailing={<CoinAmount amount={amount} />}
+      trailing={<CoinAmount amount={'cost' in draft ? draft.cost : draft.value} />}
       isSelected={isSelected(draft)}
-      onPress={() =>
-        setDeclinedDrafts(
-          isSelected(draft) ? [...declinedDrafts, draft] : declinedDrafts.filter((other) => other !== draft),
-        )
-      }
+      onPress={() => setDeclinedDrafts(toggleItem(declinedDrafts, draft))}
     />
   );
 
@@ -72,12 +69,8 @@ export function QuickStartContent({ child }: { child: Child }) {
         </>
       }
     >
-      <OptionSection title="Tasks">
-        {offer.tasks.map((task) => renderOption(task, task.value, describeSchedule(task)))}
-      </OptionSection>
-      <OptionSection title="Rewards">
-        {offer.rewards.map((reward) => renderOption(reward, reward.cost))}
-      </OptionSection>
+      <OptionSection title="Tasks">{offer.tasks.map(renderOption)}</OptionSection>
+      <OptionSection title="Rewards">{offer.rewards.map(renderOption)}</OptionSection>
     </SheetContent>
   );
 }

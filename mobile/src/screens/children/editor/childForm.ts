@@ -1,4 +1,4 @@
-import type { UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { AVATAR_IDS } from '../../../catalog/avatars';
 import { parseWholeNumber } from '../../../components/forms/wholeNumber';
@@ -6,6 +6,7 @@ import type { LocalDate } from '../../../domain/calendar';
 import type { Child, HueName } from '../../../domain/entities';
 import { MAX_TEXT_LENGTH } from '../../../domain/limits';
 import { createTextSchema } from '../../../domain/validation';
+import { useToday } from '../../../queries/time';
 import { HUE_NAMES } from '../../../theme/palette';
 
 const MAX_AGE = 25;
@@ -13,7 +14,7 @@ const PIN_PATTERN = /^\d{4}$/;
 /** In this order, consecutive siblings get colours that are easy to tell apart. */
 const DEFAULT_COLORS: HueName[] = ['violet', 'orange', 'teal', 'pink', 'blue', 'green', 'coral', 'gold'];
 
-export function createBirthYearSchema(today: LocalDate) {
+function createBirthYearSchema(today: LocalDate) {
   const currentYear = Number(today.slice(0, 4));
   const earliestYear = currentYear - MAX_AGE;
   const message = `Enter a year from ${earliestYear} to ${currentYear}`;
@@ -42,6 +43,12 @@ type ChildSchema = ReturnType<typeof createChildSchema>;
 export type ChildFormValues = z.input<ChildSchema>;
 export type ChildFormOutput = z.output<ChildSchema>;
 export type ChildForm = UseFormReturn<ChildFormValues, unknown, ChildFormOutput>;
+
+/** The typed birth year, or undefined while it is not valid. */
+export function useBirthYear(control: ChildForm['control']): number | undefined {
+  const birthYearText = useWatch({ control, name: 'birthYear' });
+  return createBirthYearSchema(useToday()).safeParse(birthYearText).data;
+}
 
 /** The first of `options` that is not in `usedOptions`. Once all are used, they repeat in order. */
 function pickUnusedOption<Option>(options: Option[], usedOptions: Option[]): Option | undefined {
