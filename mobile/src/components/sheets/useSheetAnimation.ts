@@ -17,6 +17,8 @@ export function useSheetAnimation() {
   const panelHeight = useSharedValue(useWindowDimensions().height);
   /** 0 when the panel is below the window, 1 when it is fully open. */
   const openProgress = useSharedValue(0);
+  /** A swipe in progress must not cancel the exit, because only a finished exit unmounts the sheet. */
+  const isExiting = useSharedValue(false);
 
   useEffect(() => {
     openProgress.set(withTiming(1, ENTRY_TIMING));
@@ -32,6 +34,7 @@ export function useSheetAnimation() {
   const animateEntry = () => openProgress.set(withTiming(1, ENTRY_TIMING));
 
   const animateExit = (onFinish: () => void) => {
+    isExiting.set(true);
     openProgress.set(
       withTiming(0, EXIT_TIMING, (isFinished) => {
         if (isFinished) scheduleOnRN(onFinish);
@@ -41,12 +44,15 @@ export function useSheetAnimation() {
 
   const createSwipeGesture = (onDismiss: () => void) =>
     Gesture.Pan()
+      .withTestId('sheet-swipe')
       .hitSlop(SWIPE_AREA)
       .activeOffsetY(SWIPE_ACTIVATION_DISTANCE)
       .onUpdate(({ translationY }) => {
+        if (isExiting.get()) return;
         openProgress.set(1 - Math.max(translationY, 0) / panelHeight.get());
       })
       .onEnd(({ translationY, velocityY }) => {
+        if (isExiting.get()) return;
         if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onDismiss);
         else openProgress.set(withTiming(1, ENTRY_TIMING));
       });

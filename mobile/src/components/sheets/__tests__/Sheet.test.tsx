@@ -1,4 +1,6 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { pressButton } from '../../../testing/userActions';
 import { Text } from '../../display/Text';
 import { Sheet } from '../Sheet';
 
@@ -12,15 +14,15 @@ function renderSheet({ hasUnsavedChanges = false } = {}) {
   return { onClose };
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
+function swipeSheet(translationY: number): void {
+  fireGestureHandler(getByGestureTestId('sheet-swipe'), [{ translationY: 0 }, { translationY }]);
 }
 
 describe('Sheet', () => {
   it('closes from its Close button', async () => {
     const { onClose } = renderSheet();
 
-    pressButton('Close');
+    await pressButton('Close');
 
     await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
   });
@@ -33,19 +35,36 @@ describe('Sheet', () => {
     await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
   });
 
-  it('asks before it discards unsaved changes', () => {
+  it('closes after a long swipe', async () => {
+    const { onClose } = renderSheet();
+
+    swipeSheet(150);
+
+    await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  });
+
+  it('still closes when a short swipe ends after Android Back', async () => {
+    const { onClose } = renderSheet();
+
+    fireEvent(screen.getByText('Reason'), 'requestClose');
+    swipeSheet(20);
+
+    await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  });
+
+  it('asks before it discards unsaved changes', async () => {
     renderSheet({ hasUnsavedChanges: true });
 
-    pressButton('Close');
+    await pressButton('Close');
 
     expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeVisible();
   });
 
-  it('shows its content again when the user keeps editing', () => {
+  it('shows its content again when the user keeps editing', async () => {
     renderSheet({ hasUnsavedChanges: true });
 
-    pressButton('Close');
-    pressButton('Keep editing');
+    await pressButton('Close');
+    await pressButton('Keep editing');
 
     expect(screen.getByText('Reason')).toBeVisible();
   });
@@ -53,8 +72,8 @@ describe('Sheet', () => {
   it('closes when the user discards the changes', async () => {
     const { onClose } = renderSheet({ hasUnsavedChanges: true });
 
-    pressButton('Close');
-    pressButton('Discard');
+    await pressButton('Close');
+    await pressButton('Discard');
 
     await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
   });
