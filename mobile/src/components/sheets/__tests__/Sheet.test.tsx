@@ -1,9 +1,10 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { pressButton } from '../../../testing/userActions';
 import { Text } from '../../display/Text';
 import { Sheet } from '../Sheet';
 
+/** Renders a sheet and finishes its entry animation. */
 function renderSheet({ hasUnsavedChanges = false } = {}) {
   const onClose = jest.fn();
   render(
@@ -11,6 +12,7 @@ function renderSheet({ hasUnsavedChanges = false } = {}) {
       <Text>Reason</Text>
     </Sheet>,
   );
+  act(() => jest.runAllTimers());
   return { onClose };
 }
 
@@ -19,6 +21,9 @@ function swipeSheet(translationY: number): void {
 }
 
 describe('Sheet', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   it('closes from its Close button', async () => {
     const { onClose } = renderSheet();
 
