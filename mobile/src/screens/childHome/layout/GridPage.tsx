@@ -52,7 +52,9 @@ export function GridPage<Item>({
 
   const listHeader = (
     <>
-      <View aria-hidden={isHeaderCollapsed}>{header}</View>
+      <View collapsable={false} aria-hidden={isHeaderCollapsed}>
+        {header}
+      </View>
       <View style={[styles.introduction, { paddingHorizontal: padding }]}>
         <ConnectionBanner audience="child" />
         {introduction}
