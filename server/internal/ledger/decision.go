@@ -5,7 +5,7 @@ import (
 	"tallyberry/server/internal/problem"
 )
 
-var errFulfilled = problem.New(api.ErrorCodeInvalidTransition, `reversing a fulfilled redemption requires actor "parent"`)
+var errFulfilled = problem.New(api.ErrorCodeInvalidTransition, `only actor "parent" reverses a fulfilled redemption`)
 
 // Decision is an action on a stored transaction.
 type Decision struct {
