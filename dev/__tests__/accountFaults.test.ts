@@ -1,3 +1,4 @@
+import { deleteAccount } from '@tallyberry/mobile/src/auth/account';
 import { signIn, signUp } from '@tallyberry/mobile/src/auth/authentication';
 import {
   createFamily,
@@ -10,7 +11,7 @@ import { buildChild, buildFamily } from '@tallyberry/mobile/src/testing/builders
 import { setUpMemoryServer } from '../devices/fixtures';
 import { readServerRecords } from '../devices/snapshots';
 import type { Fault } from '../faults/faultServer';
-import { buildHtmlResponse } from '../faults/messages';
+import { buildHtmlResponse, PUSH_ROUTE } from '../faults/messages';
 import { buildFamilySeed } from '../seeds/familySeed';
 import { seedFamily } from '../seeds/seedFamily';
 
@@ -79,6 +80,20 @@ it("does not take a captive portal's 200 as having left the family", async () =>
   await expect(leaveFamily(device.runtime)).rejects.toMatchObject(NO_RESPONSE);
 
   expect((await device.readSnapshot()).children).toEqual([maya]);
+});
+
+it.each([
+  ['leave the family', leaveFamily],
+  ['delete the account', deleteAccount],
+])('does not %s while a queued change cannot be pushed', async (_name, operation) => {
+  const maya = buildChild();
+  const { server, device, owner } = await openFamily({ children: [maya] });
+  await device.giveBonus(maya.id);
+  server.injectFault({ type: 'dropRequest' }, { route: PUSH_ROUTE });
+
+  const attempt = operation(device.runtime, owner.password);
+
+  await expect(attempt).rejects.toMatchObject(NO_RESPONSE);
 });
 
 it.each<[string, Fault]>([

@@ -100,5 +100,3 @@ export async function startMemoryServer() {
     },
   };
 }
-
-export type MemoryServer = Awaited<ReturnType<typeof startMemoryServer>>;

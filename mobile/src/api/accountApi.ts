@@ -46,5 +46,4 @@ export function createAccountApi(apiUrl: string, token: string | null) {
   };
 }
 
-export type AuthApi = ReturnType<typeof createAuthApi>;
 export type AccountApi = ReturnType<typeof createAccountApi>;

@@ -19,10 +19,10 @@ export async function createRecoveryCode(context: AccountContext, password: stri
   return recoveryCode;
 }
 
-/** Syncs first, because the family keeps this parent's transactions. */
+/** Fails unless the queue can be pushed first, because the family keeps this parent's transactions. */
 export async function deleteAccount(context: AccountContext, password: string): Promise<void> {
   const { session, syncLoop } = context;
-  await syncLoop.syncOnce();
+  await syncLoop.flushQueue();
   await syncLoop.runBetweenCycles(async () => {
     await callAccountApi(context, (api) => api.deleteAccount(password));
     await session.removeAccount();

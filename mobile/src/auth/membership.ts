@@ -54,9 +54,9 @@ export async function removeParent(context: AccountContext, uid: string): Promis
   await context.syncLoop.syncOnce();
 }
 
-/** Syncs first, because the family keeps this parent's transactions. */
+/** Fails unless the queue can be pushed first, because the family keeps this parent's transactions. */
 export async function leaveFamily(context: AccountContext): Promise<void> {
-  await context.syncLoop.syncOnce();
+  await context.syncLoop.flushQueue();
   await exitFamily(context, (api) => api.removeMember(getFamilyId(context), getParent(context).uid));
 }
 

@@ -13,7 +13,7 @@ import { pushChanges } from './pushChanges';
 
 const LONG_POLL_SECONDS = 15;
 
-export interface SyncLoopState {
+interface SyncLoopState {
   /** `offline` covers both no network and an unreachable server. `failed` is an error on the device. */
   connection: 'connecting' | 'online' | 'offline' | 'failed';
   /** The transactions of a pull that started with no cursor. */
@@ -102,6 +102,14 @@ export function createSyncLoop({ database, getContext }: SyncLoopOptions) {
     return runExclusive(operation);
   }
 
+  /** Pushes every queued change. Unlike `syncOnce`, it rejects if a request fails. */
+  function flushQueue(): Promise<void> {
+    return runBetweenCycles(async () => {
+      const context = getContext();
+      if (context) await pushChanges(context);
+    });
+  }
+
   database.subscribe((changedTableNames) => {
     if (changedTableNames.has(getTableName(queuedChanges))) pollController.abort();
   });
@@ -119,6 +127,7 @@ export function createSyncLoop({ database, getContext }: SyncLoopOptions) {
     },
     resetState: () => store.setState(INITIAL_STATE),
     runBetweenCycles,
+    flushQueue,
     /** Runs one cycle, whether or not the loop is started, and returns whether it succeeded. */
     syncOnce: () => runBetweenCycles(() => runCycle({ timeoutSeconds: 0 })),
     handleNetworkChange(isConnected: boolean): void {
