@@ -1,7 +1,7 @@
 import { desc, eq, inArray } from 'drizzle-orm';
 import type { Change } from '../domain/entities';
 import type { Executor } from './openDatabase';
-import { replaceRows } from './replaceRows';
+import { upsertRows } from './upsertRows';
 import { failedChanges, queuedChanges } from './schema';
 
 export type FailedChange = typeof failedChanges.$inferSelect;
@@ -16,7 +16,7 @@ export function enqueueChanges(executor: Executor, changes: Change[]): Promise<v
     recordId: getRecordId(change),
     change,
   }));
-  return replaceRows(executor, queuedChanges, rows);
+  return upsertRows(executor, queuedChanges, rows);
 }
 
 /** The oldest `limit` changes, in the order in which they were made. */
@@ -39,7 +39,7 @@ export async function dequeueChanges(executor: Executor, changeIds: string[]): P
 }
 
 export function storeFailedChanges(executor: Executor, failures: FailedChange[]): Promise<void> {
-  return replaceRows(executor, failedChanges, failures);
+  return upsertRows(executor, failedChanges, failures);
 }
 
 export function listFailedChanges(executor: Executor): Promise<FailedChange[]> {

@@ -18,12 +18,19 @@ export interface Database {
 }
 
 const WRITTEN_TABLE_PATTERN = /^\s*(?:(?:insert|replace) into|update|delete from) "(\w+)"/;
+const RETURNING_PATTERN = /\sreturning\s/;
+
+/** A write that has a `returning` clause and returned no row has changed nothing. */
+function findChangedTableName(statement: string, returnedRowCount: number): string | undefined {
+  if (returnedRowCount === 0 && RETURNING_PATTERN.test(statement)) return undefined;
+  return WRITTEN_TABLE_PATTERN.exec(statement)?.[1];
+}
 
 function createExecutor(connection: SqlConnection, onTableWrite?: (tableName: string) => void): Executor {
   return drizzle(async (statement, parameters: SqlValue[], method) => {
     const rows = await connection.execute(statement, parameters);
-    const writtenTableName = WRITTEN_TABLE_PATTERN.exec(statement)?.[1];
-    if (writtenTableName) onTableWrite?.(writtenTableName);
+    const changedTableName = findChangedTableName(statement, rows.length);
+    if (changedTableName) onTableWrite?.(changedTableName);
     return { rows: method === 'get' ? (rows[0] ?? []) : rows };
   });
 }

@@ -1,6 +1,6 @@
 import type { Child, Family, HouseRule, Member, Reward, Task } from '../domain/entities';
 import type { Executor } from './openDatabase';
-import { replaceRows } from './replaceRows';
+import { upsertRows } from './upsertRows';
 import {
   createListRepository,
   createRepository,
@@ -27,5 +27,5 @@ export function listMembers(executor: Executor): Promise<Member[]> {
 
 export async function replaceMembers(executor: Executor, allMembers: Member[]): Promise<void> {
   await executor.delete(members);
-  await replaceRows(executor, members, allMembers);
+  await upsertRows(executor, members, allMembers);
 }

@@ -1,6 +1,6 @@
 import { eq, getTableColumns, inArray } from 'drizzle-orm';
 import type { Executor } from './openDatabase';
-import { replaceRows } from './replaceRows';
+import { upsertRows } from './upsertRows';
 import type { children, families, houseRules, rewards, tasks, transactions } from './schema';
 
 type ListTable = typeof children | typeof tasks | typeof rewards | typeof houseRules;
@@ -37,7 +37,7 @@ export function createRepository<Table extends SyncedTable>(table: Table): Repos
       return rows as EntityOf<Table>[];
     },
     store: (executor, records, state) =>
-      replaceRows(
+      upsertRows(
         executor,
         source,
         records.map((record) => ({ ...record, ...state })),

@@ -1,6 +1,6 @@
 import { isTable } from 'drizzle-orm';
 import type { Executor } from './openDatabase';
-import { replaceRows } from './replaceRows';
+import { upsertRows } from './upsertRows';
 import * as schema from './schema';
 
 export type SyncState = typeof schema.syncStates.$inferSelect;
@@ -11,7 +11,7 @@ export async function findSyncState(executor: Executor): Promise<SyncState | und
 }
 
 export function storeSyncState(executor: Executor, syncState: SyncState): Promise<void> {
-  return replaceRows(executor, schema.syncStates, [syncState]);
+  return upsertRows(executor, schema.syncStates, [syncState]);
 }
 
 /** Deletes every row of every table, then assigns the empty database to `familyId`, if there is one. */

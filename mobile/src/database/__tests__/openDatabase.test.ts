@@ -40,6 +40,21 @@ it('notifies subscribers of the tables that a write changed', async () => {
   expect(listener.mock.calls).toEqual([[new Set(['children'])]]);
 });
 
+it.each([
+  { fields: {}, expected: [] },
+  { fields: { goalRewardId: 'reward-id' }, expected: ['children'] },
+])('reports the tables $expected when a stored row is written with $fields', async ({ fields, expected }) => {
+  const database = await openEmptyDatabase();
+  const child = buildChild();
+  await database.write((executor) => childRepository.store(executor, [child], { synced: true }));
+  const listener = jest.fn();
+  database.subscribe(listener);
+
+  await database.write((executor) => childRepository.store(executor, [{ ...child, ...fields }], { synced: true }));
+
+  expect(listener.mock.calls).toEqual([[new Set(expected)]]);
+});
+
 it.each([`Zoë's "room" 🍓'); drop table tasks; --`, '007', '[1]', 'null'])(
   'reads back a record with the title %j unchanged',
   async (title) => {
