@@ -1,8 +1,8 @@
 import { desc, eq, inArray } from 'drizzle-orm';
 import type { Change } from '../domain/entities';
 import type { Executor } from './openDatabase';
-import { upsertRows } from './upsertRows';
 import { failedChanges, queuedChanges } from './schema';
+import { upsertRows } from './upsertRows';
 
 export type FailedChange = typeof failedChanges.$inferSelect;
 

@@ -1,4 +1,3 @@
-import { and, eq } from 'drizzle-orm';
 import { listBadges, type Badge } from '../domain/badges';
 import { getBalance, type Balance } from '../domain/balance';
 import { getWeek, listDates, toEpochDay, type LocalDate } from '../domain/calendar';
@@ -7,10 +6,9 @@ import { RuleError } from '../domain/RuleError';
 import { getStreak } from '../domain/streak';
 import { listTaskItems, type TaskItem } from '../domain/taskItems';
 import type { ChildDay } from '../domain/visibility';
-import { listCompletionEpochDays, sumColumn, sumDailyTotals } from './dailyTotals';
+import { sumActivityTotals, sumBalanceTotals } from './dailyTotals';
 import type { Executor } from './openDatabase';
 import { childRepository, rewardRepository, taskRepository } from './records';
-import { IS_PENDING, transactions } from './schema';
 import { listRewardUsages, listTaskUsages } from './usages';
 
 // Commands check, and screens show, the results of the same functions, so the two cannot disagree.
@@ -30,12 +28,7 @@ async function readChildDay(executor: Executor, childId: string, date: LocalDate
 }
 
 export async function readBalance(executor: Executor, childId: string): Promise<Balance> {
-  const totals = await sumDailyTotals(executor, childId);
-  const [pendingRedemptions] = await executor
-    .select({ amount: sumColumn(transactions.amount) })
-    .from(transactions)
-    .where(and(IS_PENDING, eq(transactions.childId, childId), eq(transactions.kind, 'redeem')));
-  return getBalance({ ...totals, reservedSum: Math.abs(pendingRedemptions?.amount ?? 0) });
+  return getBalance(await sumBalanceTotals(executor, childId));
 }
 
 export async function readTaskItems(
@@ -66,16 +59,15 @@ export async function readAchievements(
   today: LocalDate,
 ): Promise<Achievements> {
   const day = await readChildDay(executor, childId, today);
-  const epochDays = await listCompletionEpochDays(executor, childId);
-  const streak = getStreak(epochDays, await taskRepository.list(executor), day);
-  const totals = await sumDailyTotals(executor, childId);
-  const metrics = { ...totals, lifetimeEarned: totals.earnedSum, longestStreak: streak.longestDayCount };
+  const { completionEpochDays, ...totals } = await sumActivityTotals(executor, childId);
+  const streak = getStreak(completionEpochDays, await taskRepository.list(executor), day);
+  const metrics = { ...totals, longestStreak: streak.longestDayCount };
 
   return {
     streakDayCount: streak.currentDayCount,
     week: listDates(getWeek(today)).map((date) => ({
       date,
-      hasCompletion: epochDays.includes(toEpochDay(date)),
+      hasCompletion: completionEpochDays.includes(toEpochDay(date)),
     })),
     badges: listBadges(metrics, day.child.earnedBadgeIds),
   };

@@ -1,7 +1,7 @@
-import { and, eq, gt, or, sql, type AnyColumn } from 'drizzle-orm';
+import { and, eq, sql, type AnyColumn } from 'drizzle-orm';
 import type { Transaction } from '../domain/entities';
 import type { Executor } from './openDatabase';
-import { dailyTotals, transactions } from './schema';
+import { dailyTotals, IS_PENDING, transactions } from './schema';
 
 /** Recomputes, from the ledger, the totals of every day that `changedTransactions` belong to. */
 export async function refreshDailyTotals(
@@ -33,28 +33,45 @@ export function sumColumn(column: AnyColumn) {
   return sql<number>`total(${column})`;
 }
 
-export async function sumDailyTotals(executor: Executor, childId: string) {
-  const [totals] = await executor
+function getOnlyRow<Row>([row]: Row[]): Row {
+  if (!row) throw new Error('aggregate query on daily_totals returned no row');
+  return row;
+}
+
+/** One statement, because a tap waits for it. */
+export async function sumBalanceTotals(executor: Executor, childId: string) {
+  const pendingRedemptionSum = executor
+    .select({ amount: sumColumn(transactions.amount) })
+    .from(transactions)
+    .where(and(IS_PENDING, eq(transactions.childId, childId), eq(transactions.kind, 'redeem')));
+  const rows = await executor
     .select({
       approvedSum: sumColumn(dailyTotals.netAmount),
       earnedSum: sumColumn(dailyTotals.earned),
+      reservedSum: sql<number>`abs(${pendingRedemptionSum})`,
+    })
+    .from(dailyTotals)
+    .where(eq(dailyTotals.childId, childId));
+  return getOnlyRow(rows);
+}
+
+/** `completionEpochDays` holds the days with a pending or approved completion, in ascending order. */
+export async function sumActivityTotals(executor: Executor, childId: string) {
+  const rows = await executor
+    .select({
+      lifetimeEarned: sumColumn(dailyTotals.earned),
       completionCount: sumColumn(dailyTotals.completionCount),
       redemptionCount: sumColumn(dailyTotals.redemptionCount),
       bonusCount: sumColumn(dailyTotals.bonusCount),
       mostCompletionsInADay: sql<number>`coalesce(max(${dailyTotals.completionCount}), 0)`,
+      completionEpochDays: sql`json_group_array(unixepoch(local_date) / 86400)
+        filter (where completion_count + pending_completion_count > 0)`.mapWith(parseSortedNumbers),
     })
     .from(dailyTotals)
     .where(eq(dailyTotals.childId, childId));
-  if (!totals) throw new Error('aggregate query on daily_totals returned no row');
-  return totals;
+  return getOnlyRow(rows);
 }
 
-/** The days with a pending or approved completion, as ascending epoch days. One row carries them all. */
-export async function listCompletionEpochDays(executor: Executor, childId: string): Promise<number[]> {
-  const hasCompletion = or(gt(dailyTotals.completionCount, 0), gt(dailyTotals.pendingCompletionCount, 0));
-  const rows = await executor
-    .select({ epochDays: sql<string>`json_group_array(unixepoch(local_date) / 86400 order by local_date)` })
-    .from(dailyTotals)
-    .where(and(eq(dailyTotals.childId, childId), hasCompletion));
-  return rows.flatMap((row) => JSON.parse(row.epochDays) as number[]);
+function parseSortedNumbers(jsonArray: string): number[] {
+  return (JSON.parse(jsonArray) as number[]).sort((left, right) => left - right);
 }

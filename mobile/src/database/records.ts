@@ -1,6 +1,5 @@
 import type { Child, Family, HouseRule, Member, Reward, Task } from '../domain/entities';
 import type { Executor } from './openDatabase';
-import { upsertRows } from './upsertRows';
 import {
   createListRepository,
   createRepository,
@@ -9,6 +8,7 @@ import {
   type Repository,
 } from './repository';
 import { children, families, houseRules, members, rewards, tasks } from './schema';
+import { upsertRows } from './upsertRows';
 
 export const familyRepository: Repository<Family> = createRepository(families);
 export const childRepository: ListRepository<Child> = createListRepository(children);

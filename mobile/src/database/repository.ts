@@ -1,7 +1,7 @@
 import { eq, getTableColumns, inArray } from 'drizzle-orm';
 import type { Executor } from './openDatabase';
-import { upsertRows } from './upsertRows';
 import type { children, families, houseRules, rewards, tasks, transactions } from './schema';
+import { upsertRows } from './upsertRows';
 
 type ListTable = typeof children | typeof tasks | typeof rewards | typeof houseRules;
 type SyncedTable = ListTable | typeof families | typeof transactions;

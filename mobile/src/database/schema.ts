@@ -149,7 +149,11 @@ export const dailyTotals = sqliteTable(
     deducted: integer('deducted').notNull(),
     netAmount: integer('net_amount').notNull(),
   },
-  (table) => [primaryKey({ columns: [table.childId, table.localDate] })],
+  (table) => [
+    primaryKey({ columns: [table.childId, table.localDate] }),
+    // Covers the sums of a balance, so that they read no table rows.
+    index('daily_totals_balance').on(table.childId, table.netAmount, table.earned),
+  ],
 );
 
 export const queuedChanges = sqliteTable('queued_changes', {

@@ -1,7 +1,7 @@
 import { isTable } from 'drizzle-orm';
 import type { Executor } from './openDatabase';
-import { upsertRows } from './upsertRows';
 import * as schema from './schema';
+import { upsertRows } from './upsertRows';
 
 export type SyncState = typeof schema.syncStates.$inferSelect;
 

@@ -12,7 +12,11 @@ function buildValueExpression(columnName: string, index: number): string {
  * so it causes no screen to read again. The rows cross the native bridge as one JSON parameter instead of one
  * parameter per value, which keeps a page of 1,000 rows fast.
  */
-export async function upsertRows(executor: Executor, table: Table, rows: Record<string, unknown>[]): Promise<void> {
+export async function upsertRows(
+  executor: Executor,
+  table: Table,
+  rows: Record<string, unknown>[],
+): Promise<void> {
   if (rows.length === 0) return;
 
   const columns = getTableColumns(table);

@@ -50,7 +50,9 @@ it.each([
   const listener = jest.fn();
   database.subscribe(listener);
 
-  await database.write((executor) => childRepository.store(executor, [{ ...child, ...fields }], { synced: true }));
+  await database.write((executor) =>
+    childRepository.store(executor, [{ ...child, ...fields }], { synced: true }),
+  );
 
   expect(listener.mock.calls).toEqual([[new Set(expected)]]);
 });

@@ -8,7 +8,10 @@ const STATEMENT_CACHE_CAPACITY = 100;
 export async function openConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync(DATABASE_NAME);
   await database.execAsync('PRAGMA journal_mode = WAL');
-  const runWithStatement = createStatementCache((source) => database.prepareAsync(source), STATEMENT_CACHE_CAPACITY);
+  const runWithStatement = createStatementCache(
+    (source) => database.prepareAsync(source),
+    STATEMENT_CACHE_CAPACITY,
+  );
 
   return {
     execute: (source, parameters) =>

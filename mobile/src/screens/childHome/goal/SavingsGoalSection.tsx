@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Button } from '../../../components/controls/Button';
 import { useChildHome } from '../ChildHomeProvider';
 import { SavingsGoalCard } from './SavingsGoalCard';
@@ -8,7 +9,9 @@ interface SavingsGoalSectionProps {
   hasPrompt?: boolean;
 }
 
-export function SavingsGoalSection({ hasPrompt = false }: SavingsGoalSectionProps) {
+export const SavingsGoalSection = memo(function SavingsGoalSection({
+  hasPrompt = false,
+}: SavingsGoalSectionProps) {
   const { setSheet } = useChildHome().overlayStore.getState();
   const state = useSavingsGoal();
   if (!state) return null;
@@ -32,4 +35,4 @@ export function SavingsGoalSection({ hasPrompt = false }: SavingsGoalSectionProp
   return (
     <Button label="Save up for something" icon="flag" variant="tinted" size="medium" onPress={openPicker} />
   );
-}
+});

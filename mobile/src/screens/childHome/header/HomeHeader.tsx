@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { ChildAvatar } from '../../../components/display/ChildAvatar';
 import type { IconName } from '../../../components/display/Icon';
@@ -13,7 +14,7 @@ import { BalanceButton } from './BalanceButton';
 import { HeaderFrame } from './HeaderFrame';
 import { HomeMascot } from './HomeMascot';
 
-export function HomeHeader() {
+export const HomeHeader = memo(function HomeHeader() {
   const styles = useStyles();
   const { child, displayMode } = useChildHome();
   const { data: balance } = useBalance(child.id);
@@ -47,7 +48,7 @@ export function HomeHeader() {
       </View>
     </HeaderFrame>
   );
-}
+});
 
 interface StatisticPillProps {
   icon: IconName;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { useChildNavigation } from '../../../navigation/types';
@@ -8,7 +9,7 @@ const LINKS = [
   { routeName: 'ChildHouseRules', label: 'House rules', icon: 'home' },
 ] as const;
 
-export function ProfileLinks() {
+export const ProfileLinks = memo(function ProfileLinks() {
   const styles = useStyles();
   const navigation = useChildNavigation();
   return (
@@ -26,7 +27,7 @@ export function ProfileLinks() {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ radius, spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import { Text } from '../../../components/display/Text';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import type { TimeOfDay } from '../../../domain/entities';
@@ -14,7 +15,7 @@ const ICONS = {
   any: { icon: 'creation', hue: 'teal' },
 } as const;
 
-export function TimeOfDayHeading({ timeOfDay }: { timeOfDay: TimeOfDay }) {
+export const TimeOfDayHeading = memo(function TimeOfDayHeading({ timeOfDay }: { timeOfDay: TimeOfDay }) {
   const styles = useStyles();
   const { getHue } = useTheme();
   const { displayMode } = useChildHome();
@@ -35,7 +36,7 @@ export function TimeOfDayHeading({ timeOfDay }: { timeOfDay: TimeOfDay }) {
       leading={<MaterialCommunityIcons aria-hidden name={icon} size={24} color={getHue(hue).solid} />}
     />
   );
-}
+});
 
 const useStyles = createStyles(({ spacing }) => ({
   teenTitle: { paddingTop: spacing.xs, paddingHorizontal: 2, letterSpacing: 0.8, textTransform: 'uppercase' },

@@ -1,0 +1,1 @@
+CREATE INDEX `daily_totals_balance` ON `daily_totals` (`child_id`,`net_amount`,`earned`);
