@@ -68,6 +68,6 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   selectedRing: { borderColor: colors.primary },
   preview: { aspectRatio: 1.4, padding: spacing.xs, borderRadius: radius.control, overflow: 'hidden' },
   // A scene's details are on its right, so the preview shows that part enlarged.
-  scene: { position: 'absolute', right: 0, bottom: 0, width: '150%', height: '106%' },
+  scene: { position: 'absolute', top: '-6%', right: 0, bottom: 0, left: '-50%' },
   mascot: { position: 'absolute', right: '12%', bottom: 2 },
 }));
