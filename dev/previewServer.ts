@@ -8,7 +8,7 @@ import { spawnExpo, waitForSuccess } from './processes';
 
 const PREVIEW_DIRECTORY = path.join(BUILD_DIRECTORY, 'preview');
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close: () => void;
 }
