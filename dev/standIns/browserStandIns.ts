@@ -48,6 +48,7 @@ export const browserStandIns = {
   network,
   speakText,
   shareFile: downloadFile,
+  deleteSharedFiles: () => undefined,
   playHaptic: () => undefined,
   keepScreenAwake: () => () => undefined,
   AnimationPlayer: BrowserAnimationPlayer,

@@ -9,7 +9,7 @@ import { loadDeviceSettings } from './deviceSettings';
 
 type RuntimeServices = Pick<
   Services,
-  'apiUrl' | 'openConnection' | 'secureStore' | 'settingsStore' | 'clock' | 'crypto'
+  'apiUrl' | 'openConnection' | 'secureStore' | 'settingsStore' | 'clock' | 'crypto' | 'deleteSharedFiles'
 >;
 
 /** Opens everything that outlives a screen. No screen renders before it, so none can ignore child mode. */
@@ -24,10 +24,16 @@ export async function createRuntime(services: RuntimeServices) {
     getContext: () => createSyncContext(services, database, session),
   });
 
-  // Child mode belongs to a family. Without one, the device has only the sign-in screen to protect.
-  if (session.store.getState().parent === null) await childMode.saveState(null);
+  /** Clears what belongs to a family but is stored outside the database. */
+  function clearFamilyState(): Promise<void> {
+    services.deleteSharedFiles();
+    return childMode.saveState(null);
+  }
+
+  // The app may have been killed between the end of a session and this step.
+  if (!session.store.getState().parent?.familyId) await clearFamilyState();
   session.store.subscribe(({ parent }, previousState) => {
-    if (parent?.familyId !== previousState.parent?.familyId) void childMode.saveState(null);
+    if (parent?.familyId !== previousState.parent?.familyId) void clearFamilyState();
   });
 
   return { apiUrl: services.apiUrl, database, session, syncLoop, childMode, pinLockout, deviceSettings };

@@ -63,6 +63,8 @@ export interface Services {
   speakText: (text: string) => void;
   copyText: (text: string) => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Deletes what `shareFile` has left in the app's cache. */
+  deleteSharedFiles: () => void;
   /** Prevents the screen from locking until the returned function is called. */
   keepScreenAwake: () => () => void;
   AnimationPlayer: ComponentType<AnimationPlayerProps>;

@@ -48,6 +48,7 @@ export async function createTestServices(now?: string) {
     speakText: jest.fn<undefined, [string]>(),
     copyText: jest.fn<Promise<void>, [string]>(() => Promise.resolve()),
     shareFile: jest.fn<Promise<void>, [SharedFile]>(() => Promise.resolve()),
+    deleteSharedFiles: jest.fn(),
     keepScreenAwake: jest.fn(() => jest.fn()),
     AnimationPlayer: jest.fn<null, [AnimationPlayerProps]>(() => null),
   } satisfies Services;

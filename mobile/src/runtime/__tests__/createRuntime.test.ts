@@ -21,3 +21,36 @@ it('ends a child mode that has outlived its session', async () => {
 
   expect(childMode.getState()).toBeNull();
 });
+
+describe('an exported file', () => {
+  async function startSignedIn() {
+    const services = await createTestServices();
+    await saveStoredSession(services, { parent: buildParent({ familyId: 'family-id' }), token: 'token' });
+    const { session } = await createRuntime(services);
+    return { session, deleteSharedFiles: services.deleteSharedFiles };
+  }
+
+  it('is deleted at sign-out', async () => {
+    const { session, deleteSharedFiles } = await startSignedIn();
+
+    await session.endSession();
+
+    expect(deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
+  it('is deleted with the family', async () => {
+    const { session, deleteSharedFiles } = await startSignedIn();
+
+    await session.removeFamily();
+
+    expect(deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
+  it('is kept when the token is renewed', async () => {
+    const { session, deleteSharedFiles } = await startSignedIn();
+
+    await session.renewToken('token', 'renewed-token');
+
+    expect(deleteSharedFiles).not.toHaveBeenCalled();
+  });
+});

@@ -39,7 +39,7 @@ const SECTIONS: InfoCardProps[] = [
     hue: 'orange',
     title: 'You stay in control',
     paragraphs: [
-      "You can export the history from Settings at any time. The latest file stays in the app's temporary storage until the device clears it.",
+      'You can export the history from Settings at any time. The app erases its own copy of the file when you sign out, or leave or delete the family.',
       'Deleting the family removes it from the server at once, and from each device when it next syncs. Server backups keep it until they expire.',
       "Deleting your account removes your email, name and password. The entries that you made stay in the family's history, without your name.",
     ],

@@ -7,7 +7,7 @@ import { playHaptic } from './haptics';
 import { keepScreenAwake } from './keepAwake';
 import { createNetworkMonitor } from './network';
 import { secureStore } from './secureStore';
-import { shareFile } from './sharing';
+import { deleteSharedFiles, shareFile } from './sharing';
 import { speakText } from './speech';
 import { openConnection } from './sqlite';
 import { getTimeZone } from './timeZone';
@@ -26,6 +26,7 @@ export function createPhoneServices(apiUrl: string): Services {
     speakText,
     copyText,
     shareFile,
+    deleteSharedFiles,
     keepScreenAwake,
     AnimationPlayer,
   };
