@@ -15,7 +15,7 @@ import { useSystemColorScheme } from './theme/useSystemColorScheme';
 export function App({ services }: { services: Services }) {
   const areFontsReady = useAppFonts();
   const colorScheme = useSystemColorScheme();
-  const { runtime, hasFailed, loadRuntime } = useRuntimeLoader(services);
+  const { runtime, hasFailed, retryLoading } = useRuntimeLoader(services);
 
   // The native splash screen stays until the first view is rendered.
   if (!areFontsReady || (!runtime && !hasFailed)) return null;
@@ -32,7 +32,7 @@ export function App({ services }: { services: Services }) {
                   <RootNavigator />
                 </RuntimeProvider>
               ) : (
-                <CrashScreen onRetry={loadRuntime} />
+                <CrashScreen onRetry={retryLoading} />
               )}
             </ErrorBoundary>
           </ServicesContext>

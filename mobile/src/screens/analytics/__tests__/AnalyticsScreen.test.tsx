@@ -9,6 +9,7 @@ import {
   buildTask,
   TODAY,
 } from '../../../testing/builders';
+import { failQueries } from '../../../testing/failQueries';
 import { renderApp } from '../../../testing/renderApp';
 import { pressButton, selectOption } from '../../../testing/userActions';
 
@@ -142,4 +143,33 @@ it('reads a change made behind another tab only when it is focused again', async
   await user.press(screen.getByRole('tab', { name: 'Analytics' }));
 
   expect(await screen.findByRole('heading', { name: '4 tasks done' })).toBeOnTheScreen();
+});
+
+describe('when the ledger cannot be read', () => {
+  async function openFailedAnalytics() {
+    const { services, user } = await renderApp({
+      children: [maya],
+      tasks: [reading],
+      transactions: [buildCompletion(maya, reading)],
+    });
+    const restoreQueries = await failQueries(services, 'daily_totals');
+    await user.press(screen.getByRole('tab', { name: 'Analytics' }));
+    return { restoreQueries };
+  }
+
+  it('says that it did not load', async () => {
+    await openFailedAnalytics();
+
+    expect(await screen.findByRole('heading', { name: "That didn't load" })).toBeOnTheScreen();
+  });
+
+  it('shows the charts on a retry', async () => {
+    const { restoreQueries } = await openFailedAnalytics();
+    await screen.findByRole('button', { name: 'Try again' });
+    restoreQueries();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('heading', { name: '1 task done' })).toBeOnTheScreen();
+  });
 });
