@@ -31,5 +31,5 @@ export function OfferCard({ acceptLabel, declineLabel, onAccept, onDecline, ...c
 
 const useStyles = createStyles(({ spacing }) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1, flexShrink: 1 },
 }));

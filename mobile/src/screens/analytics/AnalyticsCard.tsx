@@ -22,7 +22,7 @@ export function AnalyticsCard({ title, detail, type, children }: AnalyticsCardPr
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { flexGrow: 1, maxWidth: '100%', paddingTop: spacing.md },
+  card: { flexGrow: 1, flexShrink: 1, paddingTop: spacing.md },
   chart: { flexBasis: 480 },
   ranking: { flexBasis: 320 },
 }));
