@@ -82,7 +82,7 @@ describe('a 403 not_family_member', () => {
 
     await device.syncOnce();
 
-    expect(device.session).toMatchObject({ parent: null, token: null, signOutReason: 'familyAccessLost' });
+    expect(device.session).toMatchObject({ parent: null, token: null, exitReason: 'familyAccessLost' });
   });
 
   it('still gives the reason if the account was refreshed first', async () => {
@@ -91,7 +91,7 @@ describe('a 403 not_family_member', () => {
     await refreshParent(device.runtime);
     await device.syncOnce();
 
-    expect(device.session.signOutReason).toBe('familyAccessLost');
+    expect(device.session.exitReason).toBe('familyAccessLost');
   });
 
   it('ends child mode', async () => {

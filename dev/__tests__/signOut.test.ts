@@ -65,7 +65,7 @@ it('says that it kept a write that commits while the session is ending', async (
 
   await signOut(device.runtime);
 
-  expect(device.session.signOutReason).toBe('unsyncedChangesKept');
+  expect(device.session.exitReason).toBe('unsyncedChangesKept');
   expect(await device.listQueuedChanges()).toHaveLength(1);
 });
 

@@ -5,6 +5,7 @@ import type { ErrorCode } from '../domain/entities';
 import { refreshParent } from './account';
 import { verifyPassword } from './authentication';
 import { callAccountApi, getParent, type AccountContext } from './context';
+import type { FamilyExitReason } from './session';
 
 type FamilyRequest = (api: AccountApi) => Promise<unknown>;
 
@@ -29,10 +30,14 @@ async function enterFamily(context: AccountContext, request: FamilyRequest): Pro
 }
 
 /** Runs between sync cycles: a pull in flight would get 403 and sign the parent out. */
-function exitFamily(context: AccountContext, request: FamilyRequest): Promise<void> {
+function exitFamily(
+  context: AccountContext,
+  reason: FamilyExitReason,
+  request: FamilyRequest,
+): Promise<void> {
   return context.syncLoop.runBetweenCycles(async () => {
     await sendRepeatable(context, request, 'not_family_member');
-    await context.session.removeFamily();
+    await context.session.removeFamily(reason);
   });
 }
 
@@ -57,10 +62,12 @@ export async function removeParent(context: AccountContext, uid: string): Promis
 /** Fails unless the queue can be pushed first, because the family keeps this parent's transactions. */
 export async function leaveFamily(context: AccountContext): Promise<void> {
   await context.syncLoop.flushQueue();
-  await exitFamily(context, (api) => api.removeMember(getFamilyId(context), getParent(context).uid));
+  await exitFamily(context, 'familyLeft', (api) =>
+    api.removeMember(getFamilyId(context), getParent(context).uid),
+  );
 }
 
 export async function deleteFamily(context: AccountContext, password: string): Promise<void> {
   await verifyPassword(context, password);
-  await exitFamily(context, (api) => api.deleteFamily(getFamilyId(context)));
+  await exitFamily(context, 'familyDeleted', (api) => api.deleteFamily(getFamilyId(context)));
 }

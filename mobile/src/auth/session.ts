@@ -12,13 +12,14 @@ import {
   type StoredSession,
 } from './sessionStorage';
 
-export type SignOutReason = 'familyAccessLost' | 'unsyncedChangesKept' | 'accountDeleted';
+export type FamilyExitReason = 'familyLeft' | 'familyDeleted';
+export type ExitReason = FamilyExitReason | 'familyAccessLost' | 'unsyncedChangesKept' | 'accountDeleted';
 
 export interface SessionState extends StoredSession {
   /** Unsynced changes of a family other than the parent's. Until the parent discards them, nothing syncs. */
   foreignChangeCount: number;
-  /** What the sign-in screen explains. It does not survive a restart. */
-  signOutReason: SignOutReason | null;
+  /** Why the device is back at Sign in or Family setup. It does not survive a restart. */
+  exitReason: ExitReason | null;
 }
 
 const SIGNED_OUT: StoredSession = { parent: null, token: null };
@@ -42,22 +43,22 @@ export async function loadSession(stores: SessionStores, database: Database) {
   const store = createStore<SessionState>(() => ({
     ...SIGNED_OUT,
     foreignChangeCount: 0,
-    signOutReason: null,
+    exitReason: null,
   }));
 
   function assignDatabaseTo(parent: Parent | null): Promise<number> {
     return database.write((executor) => assignDatabase(executor, parent?.familyId ?? null));
   }
 
-  async function saveSession({ parent, token }: StoredSession, reason: SignOutReason | null = null) {
+  async function saveSession({ parent, token }: StoredSession, reason: ExitReason | null = null) {
     await saveStoredSession(stores, { parent, token });
     const foreignChangeCount = await assignDatabaseTo(parent);
-    const signOutReason = parent === null && foreignChangeCount > 0 ? 'unsyncedChangesKept' : reason;
-    store.setState({ parent, token, foreignChangeCount, signOutReason });
+    const exitReason = parent === null && foreignChangeCount > 0 ? 'unsyncedChangesKept' : reason;
+    store.setState({ parent, token, foreignChangeCount, exitReason });
   }
 
   /** Erases first, so that a crash between the two steps cannot leave the data behind. */
-  async function eraseAndSaveSession(session: StoredSession, reason: SignOutReason | null = null) {
+  async function eraseAndSaveSession(session: StoredSession, reason: ExitReason | null = null) {
     await database.write((executor) => resetDatabase(executor, null));
     await saveSession(session, reason);
   }
@@ -84,15 +85,19 @@ export async function loadSession(stores: SessionStores, database: Database) {
     endSession: () => runTransition(() => saveSession(SIGNED_OUT)),
     discardForeignChanges: () => runTransition((state) => eraseAndSaveSession(state)),
     removeAccount: () => runTransition(() => eraseAndSaveSession(SIGNED_OUT, 'accountDeleted')),
-    removeFamily: () =>
+    removeFamily: (reason: FamilyExitReason) =>
       runTransition(({ parent, token }) =>
-        eraseAndSaveSession({ parent: parent && { ...parent, familyId: null, role: null }, token }),
+        eraseAndSaveSession({ parent: parent && { ...parent, familyId: null, role: null }, token }, reason),
       ),
     /** Never takes the device out of its family: sync learns of that by a 403, and tells the parent why. */
     updateParent: (received: Parent) =>
-      runTransition(async ({ parent, token }) => {
+      runTransition(async ({ parent, token, exitReason }) => {
         if (parent?.uid !== received.uid) return;
-        await saveSession({ parent: { ...received, familyId: parent.familyId ?? received.familyId }, token });
+        const familyId = parent.familyId ?? received.familyId;
+        await saveSession(
+          { parent: { ...received, familyId }, token },
+          familyId === null ? exitReason : null,
+        );
       }),
     renewToken: (requestToken: string, token: string) =>
       runIfCurrent(requestToken, ({ parent }) => saveSession({ parent, token })),

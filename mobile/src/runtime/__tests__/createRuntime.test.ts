@@ -41,7 +41,7 @@ describe('an exported file', () => {
   it('is deleted with the family', async () => {
     const { session, deleteSharedFiles } = await startSignedIn();
 
-    await session.removeFamily();
+    await session.removeFamily('familyDeleted');
 
     expect(deleteSharedFiles).toHaveBeenCalledTimes(1);
   });

@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
-import type { SignOutReason } from '../../auth/session';
+import type { ExitReason } from '../../auth/session';
 import { NoticeBanner } from '../../components/feedback/NoticeBanner';
 import { useSession } from '../../queries/account';
 
-const NOTICES: Record<SignOutReason | 'sessionEnded', ComponentProps<typeof NoticeBanner>> = {
+const NOTICES: Record<ExitReason | 'sessionEnded', ComponentProps<typeof NoticeBanner>> = {
   sessionEnded: {
     tone: 'warning',
     icon: 'time-outline',
@@ -19,12 +19,18 @@ const NOTICES: Record<SignOutReason | 'sessionEnded', ComponentProps<typeof Noti
     icon: 'people-outline',
     message: 'Your family was deleted, or you were removed from it. Its data is no longer on this device.',
   },
+  familyLeft: { tone: 'success', icon: 'checkmark-circle', message: "You've left the family." },
+  familyDeleted: {
+    tone: 'success',
+    icon: 'checkmark-circle',
+    message: "Your family's data has been deleted.",
+  },
   accountDeleted: { tone: 'success', icon: 'checkmark-circle', message: 'Your account has been deleted.' },
 };
 
-/** Explains why the parent is at the sign-in screen, unless they simply signed out or are new. */
+/** Explains why the parent is at Sign in or Family setup, unless they simply signed out or are new. */
 export function SessionNotice() {
-  const { parent, signOutReason } = useSession();
-  const reason = parent ? 'sessionEnded' : signOutReason;
+  const { parent, token, exitReason } = useSession();
+  const reason = parent && token === null ? 'sessionEnded' : exitReason;
   return reason && <NoticeBanner {...NOTICES[reason]} />;
 }

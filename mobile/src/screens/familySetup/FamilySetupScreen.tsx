@@ -6,6 +6,7 @@ import { useRefreshParent } from '../../queries/account';
 import { DEFAULT_THEME_NAME } from '../../theme/buildTheme';
 import { createStyles } from '../../theme/createStyles';
 import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
+import { SessionNotice } from '../auth/SessionNotice';
 import { WelcomePage } from '../auth/WelcomePage';
 import { AccountFooter } from './AccountFooter';
 import { CreateFamilyForm } from './CreateFamilyForm';
@@ -41,6 +42,7 @@ export function FamilySetupScreen() {
           </Text>
         }
       >
+        <SessionNotice />
         <SegmentedControl
           accessibilityLabel="Family setup"
           options={MODE_OPTIONS}

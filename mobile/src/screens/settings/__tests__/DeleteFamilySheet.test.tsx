@@ -28,6 +28,16 @@ it('returns to Family setup once the family is deleted', async () => {
   expect(await screen.findByRole('heading', { name: 'Set up your family' })).toBeOnTheScreen();
 });
 
+it('confirms the deletion', async () => {
+  const { api, family } = await renderTab('Settings');
+  api.handleRoute('POST /auth/verify', () => ({ status: 204 }));
+  api.handleRoute(`DELETE /families/${family.id}`, () => ({ status: 204 }));
+
+  await submitDeletion();
+
+  expect(await screen.findByText("Your family's data has been deleted.")).toBeOnTheScreen();
+});
+
 it('deletes nothing when the password is wrong', async () => {
   const { api, family } = await renderTab('Settings');
   const handleDeletion = jest.fn(() => ({ status: 204 }));

@@ -35,6 +35,17 @@ it('returns to Family setup after leaving', async () => {
   expect(await screen.findByRole('heading', { name: 'Set up your family' })).toBeOnTheScreen();
 });
 
+it('confirms that the parent has left', async () => {
+  const { api, family, parent } = await renderTab('Settings', { members: [coparent] });
+  api.handleRoute(`DELETE /families/${family.id}/members/${parent.uid}`, () => ({ status: 204 }));
+
+  await pressButton('Parents');
+  await pressButton('Leave family');
+  await pressButton('Yes, leave');
+
+  expect(await screen.findByText("You've left the family.")).toBeOnTheScreen();
+});
+
 it('warns before leaving that an unsynced change would be lost', async () => {
   const { user, setConnected } = await renderTab('Settings', {
     members: [coparent],
