@@ -1,17 +1,23 @@
 import { createAccountApi, createAuthApi } from '../api/accountApi';
 import { hasErrorCode } from '../api/ApiError';
-import type { Credentials, RecoverAccountRequest } from '../api/types';
+import type { Credentials, RecoverAccountRequest, SessionResponse } from '../api/types';
 import { countQueuedChanges } from '../database/changeQueue';
 import { getParent, type AccountContext } from './context';
 
-export async function signIn({ apiUrl, session }: AccountContext, credentials: Credentials): Promise<void> {
-  await session.startSession(await createAuthApi(apiUrl).signIn(credentials));
+/** A dismissed offer of a recovery code returns: this may be another account, or one that has used its code. */
+async function startSession({ deviceSettings, session }: AccountContext, response: SessionResponse) {
+  await deviceSettings.saveState({ ...deviceSettings.getState(), isRecoveryOfferDismissed: false });
+  await session.startSession(response);
+}
+
+export async function signIn(context: AccountContext, credentials: Credentials): Promise<void> {
+  await startSession(context, await createAuthApi(context.apiUrl).signIn(credentials));
 }
 
 /** If the response to an earlier sign-up was lost, the account exists and the same credentials sign in to it. */
 export async function signUp(context: AccountContext, credentials: Credentials): Promise<void> {
   try {
-    await context.session.startSession(await createAuthApi(context.apiUrl).signUp(credentials));
+    await startSession(context, await createAuthApi(context.apiUrl).signUp(credentials));
   } catch (signUpError) {
     if (!hasErrorCode(signUpError, 'email_taken')) throw signUpError;
     await signIn(context, credentials).catch((signInError: unknown) => {
@@ -20,8 +26,8 @@ export async function signUp(context: AccountContext, credentials: Credentials):
   }
 }
 
-export async function recoverAccount({ apiUrl, session }: AccountContext, request: RecoverAccountRequest) {
-  await session.startSession(await createAuthApi(apiUrl).recoverAccount(request));
+export async function recoverAccount(context: AccountContext, request: RecoverAccountRequest): Promise<void> {
+  await startSession(context, await createAuthApi(context.apiUrl).recoverAccount(request));
 }
 
 /** Rejects unless `password` is that of the device's parent. It works after the session has ended, too. */

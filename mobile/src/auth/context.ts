@@ -1,7 +1,9 @@
 import { createAccountApi, type AccountApi } from '../api/accountApi';
 import type { Database } from '../database/openDatabase';
 import type { Parent } from '../domain/entities';
+import type { DeviceSettings } from '../runtime/deviceSettings';
 import type { SyncLoop } from '../sync/syncLoop';
+import type { PersistedStore } from '../utils/createPersistedStore';
 import type { Session } from './session';
 
 /** What the operations that need the server work with. */
@@ -10,6 +12,7 @@ export interface AccountContext {
   database: Database;
   session: Session;
   syncLoop: SyncLoop;
+  deviceSettings: PersistedStore<DeviceSettings>;
 }
 
 export function getParent({ session }: AccountContext): Parent {

@@ -9,6 +9,7 @@ export interface DeviceSettings {
   appearance: Appearance;
   /** The phone's time zone when the parent last answered the offer to move the family to it. */
   acknowledgedTimeZone: string | null;
+  /** Lasts until the next sign-in. */
   isRecoveryOfferDismissed: boolean;
 }
 

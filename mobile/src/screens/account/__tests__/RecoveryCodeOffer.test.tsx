@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { Parent } from '../../../domain/entities';
-import { buildChild } from '../../../testing/builders';
+import { buildChild, buildParent } from '../../../testing/builders';
+import { buildProblem } from '../../../testing/mockApi';
 import { renderApp } from '../../../testing/renderApp';
-import { pressButton } from '../../../testing/userActions';
+import { fillFields, pressButton } from '../../../testing/userActions';
 
 const waitForDashboard = () => screen.findByText('Maya');
 const queryOffer = () => screen.queryByRole('heading', { name: 'Save a recovery code' });
@@ -59,4 +60,37 @@ it('stays dismissed after a restart', async () => {
 
   await waitForDashboard();
   expect(queryOffer()).not.toBeOnTheScreen();
+});
+
+describe('after it was dismissed in an earlier session', () => {
+  async function dismissAndEndSession() {
+    const app = await renderDashboard();
+    await pressButton('No thanks');
+    app.api.sendPullResponse(buildProblem(401, 'unauthenticated'));
+    return app;
+  }
+
+  it('is shown to the next account', async () => {
+    const { api, family } = await dismissAndEndSession();
+    const parent = buildParent({ familyId: family.id, hasRecoveryCode: false });
+    api.handleRoute('POST /auth/signin', () => ({ status: 200, data: { parent, token: 'new-token' } }));
+
+    await fillFields({ Email: 'jo@example.com', Password: 'correct horse' });
+    await pressButton('Sign in');
+
+    await waitForDashboard();
+    expect(queryOffer()).toBeOnTheScreen();
+  });
+
+  it('is shown once a code has been used', async () => {
+    const { api, parent } = await dismissAndEndSession();
+    api.handleRoute('POST /auth/recover', () => ({ status: 200, data: { parent, token: 'new-token' } }));
+
+    await pressButton('Forgot password?');
+    await fillFields({ 'Recovery code': 'ABCDE-FGHJK-MNPQR-23456', 'New password': 'correct horse' });
+    await pressButton('Set new password');
+
+    await waitForDashboard();
+    expect(queryOffer()).toBeOnTheScreen();
+  });
 });
