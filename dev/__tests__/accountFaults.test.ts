@@ -1,13 +1,8 @@
 import { deleteAccount } from '@tallyberry/mobile/src/auth/account';
 import { signIn, signUp } from '@tallyberry/mobile/src/auth/authentication';
-import {
-  createFamily,
-  joinFamily,
-  leaveFamily,
-  regenerateInviteCode,
-} from '@tallyberry/mobile/src/auth/membership';
+import { joinFamily, leaveFamily, regenerateInviteCode } from '@tallyberry/mobile/src/auth/membership';
 import { describeError } from '@tallyberry/mobile/src/queries/errors';
-import { buildChild, buildFamily } from '@tallyberry/mobile/src/testing/builders';
+import { buildChild } from '@tallyberry/mobile/src/testing/builders';
 import { setUpMemoryServer } from '../devices/fixtures';
 import { readServerRecords } from '../devices/snapshots';
 import type { Fault } from '../faults/faultServer';
@@ -36,20 +31,6 @@ it("refuses a sign-up with another parent's email", async () => {
   const attempt = signUp(device.runtime, { ...credentials, email: owner.email });
 
   await expect(attempt).rejects.toMatchObject({ code: 'email_taken' });
-});
-
-it('enters the first family when its creation is repeated after the response was lost', async () => {
-  const { server, device } = await openNewInstallation();
-  await signUp(device.runtime, credentials);
-  server.injectFault({ type: 'dropResponse' }, { requestCount: 1 });
-  await expect(createFamily(device.runtime, buildFamily({ name: 'First' }))).rejects.toMatchObject(
-    NO_RESPONSE,
-  );
-
-  await createFamily(device.runtime, buildFamily({ name: 'Second' }));
-  await device.syncOnce();
-
-  expect((await device.readSnapshot()).family?.name).toBe('First');
 });
 
 it('enters the family when joining is repeated after the response was lost', async () => {

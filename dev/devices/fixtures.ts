@@ -56,12 +56,17 @@ export function setUpMemoryServer() {
 
 /** For conflict tests: the tests of a file share one Go server, and each has its own family. */
 export function setUpGoServer() {
-  const { trackServer, openDevice } = setUpResources();
+  const { trackServer, installDevice, openDevice } = setUpResources();
   let server: TestServer;
   beforeAll(async () => {
     server = await startTestServer();
   });
   afterAll(() => server.dispose());
+
+  async function openNewInstallation() {
+    const proxy = trackServer(await startFaultProxy(server.apiUrl));
+    return { proxy, device: await installDevice(proxy.apiUrl) };
+  }
 
   /** The owner's `phone` reaches the server through `proxy`, and the co-parent's `tablet` directly. */
   async function openFamily(seed: Partial<FamilySeed> = {}) {
@@ -88,5 +93,5 @@ export function setUpGoServer() {
     return { server, proxy, owner, phone, tablet, syncPhoneThenTablet, readBalances };
   }
 
-  return { openFamily, openDevice };
+  return { openNewInstallation, openFamily, openDevice };
 }

@@ -1,4 +1,5 @@
 import { createAccountApi, type AccountApi } from '../api/accountApi';
+import type { CreateFamilyRequest } from '../api/types';
 import type { Database } from '../database/openDatabase';
 import type { Parent } from '../domain/entities';
 import type { DeviceSettings } from '../runtime/deviceSettings';
@@ -13,6 +14,9 @@ export interface AccountContext {
   session: Session;
   syncLoop: SyncLoop;
   deviceSettings: PersistedStore<DeviceSettings>;
+  /** What Family setup has submitted, oldest first, until the device enters a family. */
+  familyRequests: PersistedStore<CreateFamilyRequest[]>;
+  generateId: () => string;
 }
 
 export function getParent({ session }: AccountContext): Parent {

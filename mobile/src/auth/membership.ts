@@ -2,9 +2,9 @@ import type { AccountApi } from '../api/accountApi';
 import { hasErrorCode } from '../api/ApiError';
 import type { CreateFamilyRequest } from '../api/types';
 import type { ErrorCode } from '../domain/entities';
-import { refreshParent } from './account';
 import { verifyPassword } from './authentication';
 import { callAccountApi, getParent, type AccountContext } from './context';
+import { applyLastFamilyRequest } from './familyRequests';
 import type { FamilyExitReason } from './session';
 
 type FamilyRequest = (api: AccountApi) => Promise<unknown>;
@@ -24,9 +24,16 @@ async function sendRepeatable(context: AccountContext, request: FamilyRequest, r
   );
 }
 
+/** Enters the family that the server holds for the parent, if there is one. */
+export async function refreshMembership(context: AccountContext): Promise<void> {
+  const parent = await callAccountApi(context, (api) => api.getParent());
+  if (parent.familyId !== null) await applyLastFamilyRequest(context, parent.familyId);
+  await context.session.updateParent(parent);
+}
+
 async function enterFamily(context: AccountContext, request: FamilyRequest): Promise<void> {
   await sendRepeatable(context, request, 'already_in_family');
-  await refreshParent(context);
+  await refreshMembership(context);
 }
 
 /** Runs between sync cycles: a pull in flight would get 403 and sign the parent out. */
@@ -41,8 +48,9 @@ function exitFamily(
   });
 }
 
-export function createFamily(context: AccountContext, request: CreateFamilyRequest): Promise<void> {
-  return enterFamily(context, (api) => api.createFamily(request));
+export async function createFamily(context: AccountContext, request: CreateFamilyRequest): Promise<void> {
+  await context.familyRequests.saveState([...context.familyRequests.getState(), request]);
+  await enterFamily(context, (api) => api.createFamily(request));
 }
 
 export function joinFamily(context: AccountContext, inviteCode: string): Promise<void> {

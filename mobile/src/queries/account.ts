@@ -14,6 +14,7 @@ import {
   deleteFamily,
   joinFamily,
   leaveFamily,
+  refreshMembership,
   regenerateInviteCode,
   removeParent,
 } from '../auth/membership';
@@ -55,6 +56,7 @@ export const useChangePassword = createAccountHook(changePassword);
 export const useCreateRecoveryCode = createAccountHook(createRecoveryCode);
 export const useDeleteAccount = createAccountHook(deleteAccount);
 
+export const useRefreshMembership = createAccountHook(refreshMembership);
 export const useCreateFamily = createAccountHook(createFamily);
 export const useJoinFamily = createAccountHook(joinFamily);
 export const useRegenerateInviteCode = createAccountHook(regenerateInviteCode);

@@ -1,3 +1,4 @@
+import type { CreateFamilyRequest } from '../api/types';
 import { loadSession } from '../auth/session';
 import { createSyncContext } from '../auth/sessionSync';
 import { openDatabase } from '../database/openDatabase';
@@ -5,6 +6,7 @@ import { loadChildModeStore } from '../kiosk/childMode';
 import { loadPinLockout } from '../kiosk/pinLockout';
 import type { Services } from '../services/types';
 import { createSyncLoop } from '../sync/syncLoop';
+import { createPersistedStore } from '../utils/createPersistedStore';
 import { loadDeviceSettings } from './deviceSettings';
 
 type RuntimeServices = Pick<
@@ -19,24 +21,41 @@ export async function createRuntime(services: RuntimeServices) {
   const childMode = await loadChildModeStore(services.settingsStore);
   const pinLockout = await loadPinLockout(services);
   const deviceSettings = await loadDeviceSettings(services);
+  const familyRequests = await createPersistedStore<CreateFamilyRequest[]>(
+    services.settingsStore,
+    'familyRequests',
+    [],
+  );
   const syncLoop = createSyncLoop({
     database,
     getContext: () => createSyncContext(services, database, session),
   });
 
   /** Clears what belongs to a family but is stored outside the database. */
-  function clearFamilyState(): Promise<void> {
+  async function clearFamilyState(): Promise<void> {
     services.deleteSharedFiles();
-    return childMode.saveState(null);
+    await childMode.saveState(null);
+    await familyRequests.saveState([]);
   }
 
   // The app may have been killed between the end of a session and this step.
-  if (!session.store.getState().parent?.familyId) await clearFamilyState();
-  session.store.subscribe(({ parent }, previousState) => {
-    if (parent?.familyId !== previousState.parent?.familyId) void clearFamilyState();
+  if (session.store.getState().parent === null) await clearFamilyState();
+  session.store.subscribe(({ parent }, { parent: previousParent }) => {
+    if (parent?.uid !== previousParent?.uid || parent?.familyId !== previousParent?.familyId)
+      void clearFamilyState();
   });
 
-  return { apiUrl: services.apiUrl, database, session, syncLoop, childMode, pinLockout, deviceSettings };
+  return {
+    apiUrl: services.apiUrl,
+    generateId: services.crypto.generateId,
+    database,
+    session,
+    syncLoop,
+    childMode,
+    pinLockout,
+    deviceSettings,
+    familyRequests,
+  };
 }
 
 export type Runtime = Awaited<ReturnType<typeof createRuntime>>;

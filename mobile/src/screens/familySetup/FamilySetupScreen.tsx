@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { Text } from '../../components/display/Text';
-import { useRefreshParent } from '../../queries/account';
+import { useRefreshMembership } from '../../queries/account';
 import { DEFAULT_THEME_NAME } from '../../theme/buildTheme';
 import { createStyles } from '../../theme/createStyles';
 import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
@@ -27,10 +27,10 @@ export function FamilySetupScreen() {
   const { colorScheme } = useTheme();
   const [mode, setMode] = useState<Mode>('create');
   const [themeName, setThemeName] = useState(DEFAULT_THEME_NAME);
-  const { mutate: refreshParent } = useRefreshParent();
+  const { mutate: refreshMembership } = useRefreshMembership();
 
   // The parent may have a family by now, from another device or from a request whose response was lost.
-  useEffect(() => refreshParent(), [refreshParent]);
+  useEffect(() => refreshMembership(), [refreshMembership]);
 
   return (
     <ThemeProvider name={themeName} colorScheme={colorScheme}>
