@@ -29,7 +29,7 @@ export function ChangePasswordSheet({ onClose }: SettingsSheetProps) {
   return (
     <FormSheet
       title="Change password"
-      subtitle="This signs you out on your other devices"
+      subtitle="Signs out your other devices"
       form={form}
       onClose={onClose}
     >

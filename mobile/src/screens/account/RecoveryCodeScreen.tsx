@@ -26,11 +26,11 @@ export function RecoveryCodeScreen({ navigation }: ParentScreenProps<'RecoveryCo
           icon="checkmark-circle"
           hue="green"
           title="Here's your code"
-          paragraphs={['Keep it in a password manager or on paper, away from the children. It works once.']}
+          paragraphs={['Keep it somewhere safe, away from the children.']}
         >
           <CopyableCode name="Recovery code" code={recoveryCode} />
         </InfoCard>
-        <NoticeBanner tone="warning" icon="eye-off-outline" message="Save it now. It won't be shown again." />
+        <NoticeBanner tone="warning" icon="eye-off-outline" message="Save it now. It's shown once." />
       </Page>
     );
   }
@@ -42,7 +42,7 @@ export function RecoveryCodeScreen({ navigation }: ParentScreenProps<'RecoveryCo
         hue="gold"
         title="Your way back in"
         paragraphs={[
-          'Tallyberry sends no email. If you forget your password, this code lets you set a new one.',
+          'Tallyberry sends no email. If you forget your password, this single-use code lets you set a new one.',
         ]}
       >
         <PasswordField control={form.control} name="password" onSubmitEditing={form.submitForm} />

@@ -9,7 +9,7 @@ import { SettingsRow } from '../settings/SettingsRow';
 function describeExport(state: ExportState): { hint: string } | { error: string } {
   switch (state.status) {
     case 'idle':
-      return { hint: 'A CSV file for any spreadsheet' };
+      return { hint: 'A spreadsheet file (CSV)' };
     case 'running':
       return { hint: `Preparing your file… ${state.percentage}%` };
     case 'finished':

@@ -30,7 +30,7 @@ export function ParentPinFields({ label, onSubmit }: { label: string; onSubmit: 
         control={control}
         name="pin"
         label={label}
-        hint="4 to 6 digits that your children won't guess"
+        hint="4 to 6 digits that are hard to guess"
         {...PIN_INPUT_PROPS}
         {...buildNextFieldProps(() => setFocus('pinConfirmation'))}
       />

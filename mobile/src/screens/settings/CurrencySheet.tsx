@@ -16,12 +16,7 @@ export function CurrencySheet({ onClose }: SettingsSheetProps) {
   });
 
   return (
-    <FormSheet
-      title="Currency"
-      subtitle="Only the name changes, not the balances"
-      form={form}
-      onClose={onClose}
-    >
+    <FormSheet title="Currency" subtitle="Balances stay the same" form={form} onClose={onClose}>
       <FormProvider {...form}>
         <CurrencyFields />
       </FormProvider>

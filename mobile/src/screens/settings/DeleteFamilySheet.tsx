@@ -12,7 +12,7 @@ export function DeleteFamilySheet({ onClose }: SettingsSheetProps) {
   return (
     <DeletionSheet
       title={`Delete ${name}?`}
-      message="Profiles, tasks, rewards and history are erased for everyone, for good. Want a copy first?"
+      message="Profiles, tasks, rewards and history are erased for everyone, for good."
       confirmLabel="Delete everything"
       onDelete={deleteFamily.mutateAsync}
       onClose={onClose}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../components/controls/Button';
 import { PillButton } from '../../components/controls/PillButton';
 import { StatusPill } from '../../components/display/StatusPill';
+import { Text } from '../../components/display/Text';
 import { ListRow } from '../../components/layout/ListRow';
 import { Page } from '../../components/layout/Page';
 import { PageHeader } from '../../components/layout/PageHeader';
@@ -68,7 +69,11 @@ function MemberRow({ member, onRemove }: { member: Member; onRemove: () => void 
   return (
     <ListRow
       title={name}
-      subtitle={member.email}
+      subtitle={
+        <Text variant="footnote" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+          {member.email}
+        </Text>
+      }
       leading={<ParentAvatar name={name} size={44} />}
       trailing={
         member.uid === parent.uid ? (
