@@ -18,7 +18,8 @@ export function DeleteAccountSheet({ onClose }: SettingsSheetProps) {
       onDelete={deleteAccount.mutateAsync}
       onClose={onClose}
     >
-      <UnsyncedChangesWarning outcome="lost" />
+      {/* Without a family, the queued changes are another family's, which this parent cannot push. */}
+      <UnsyncedChangesWarning outcome={parent.familyId ? 'sent' : 'lost'} />
     </DeletionSheet>
   );
 }

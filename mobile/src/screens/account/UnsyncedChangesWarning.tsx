@@ -4,6 +4,7 @@ import { useQueuedChangeCount } from '../../queries/sync';
 
 const OUTCOME_TEXTS = {
   kept: "Whatever can't sync now stays on this device until you sign in again.",
+  sent: 'Everything syncs first, so you need to be online.',
   lost: "Whatever can't sync now will be lost.",
 };
 

@@ -22,7 +22,7 @@ export function LeaveFamilySheet({ onClose }: SettingsSheetProps) {
       onConfirm={leaveFamily}
       onClose={onClose}
     >
-      <UnsyncedChangesWarning outcome="lost" />
+      <UnsyncedChangesWarning outcome="sent" />
     </ConfirmSheet>
   );
 }

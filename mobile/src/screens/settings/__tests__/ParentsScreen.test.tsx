@@ -46,7 +46,7 @@ it('confirms that the parent has left', async () => {
   expect(await screen.findByText("You've left the family.")).toBeOnTheScreen();
 });
 
-it('warns before leaving that an unsynced change would be lost', async () => {
+it('warns before leaving that an unsynced change must sync first', async () => {
   const { user, setConnected } = await renderTab('Settings', {
     members: [coparent],
     family: { kioskEnabled: true },
@@ -57,7 +57,7 @@ it('warns before leaving that an unsynced change would be lost', async () => {
   await pressButton('Parents');
   await pressButton('Leave family');
 
-  expect(await screen.findByText(/^1 change hasn't synced yet.*will be lost/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^1 change hasn't synced yet.*syncs first/)).toBeOnTheScreen();
 });
 
 it('tells the only parent why they cannot leave', async () => {
