@@ -39,6 +39,7 @@ test('sync status', async ({ openApp }) => {
 
   await goOnline(page);
   await page.getByText('All up to date').waitFor();
+  await page.getByText('Just now').waitFor();
   await captureScreen(page, 'sync-status');
 });
 
