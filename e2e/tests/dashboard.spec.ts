@@ -1,10 +1,5 @@
 import { expect } from '@playwright/test';
-import {
-  buildChild,
-  buildFamily,
-  buildOpeningBalance,
-  buildTask,
-} from '../../mobile/src/testing/builders';
+import { buildChild, buildFamily, buildOpeningBalance, buildTask } from '../../mobile/src/testing/builders';
 import { fillFields, pressButton, selectOption } from '../support/controls';
 import { completeTaskForChild, expectCardBalance, getChildCard, getSheet } from '../support/dashboard';
 import { test } from '../support/fixtures';
@@ -20,7 +15,6 @@ test('caps a deduction at the balance and says how much was deducted', async ({ 
   });
 
   await pressButton(page, 'Deduct from Maya');
-  await pressButton(page, 'Custom reason and amount');
   await fillFields(page, { Amount: '10', Reason: 'Drew on the wall' });
   await pressButton(page, 'Deduct');
 

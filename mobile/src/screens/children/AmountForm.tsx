@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/controls/Button';
@@ -23,6 +24,8 @@ interface AmountFormProps {
   describeEffect: (amount: number) => string | undefined;
   onSubmit: (values: { amount: number; reason: string }) => void;
   onBack?: () => void;
+  /** A link to another screen, shown above the fields. */
+  link?: ReactNode;
 }
 
 /** A sheet's form for an amount and its reason: a bonus, a deduction or a correction. */
@@ -38,6 +41,7 @@ export function AmountForm({
   describeEffect,
   onSubmit,
   onBack,
+  link,
 }: AmountFormProps) {
   const amountSchema = createWholeNumberSchema(range);
   const reasonSchema = createTextSchema(MAX_TEXT_LENGTH.reason, 'Enter a reason');
@@ -57,8 +61,9 @@ export function AmountForm({
       child={child}
       title={title}
       hasUnsavedChanges={isDirty}
-      // Going back would discard the form without asking.
+      // `onBack` and `link` would discard an edited form without asking.
       onBack={isDirty ? undefined : onBack}
+      toolbar={!isDirty && link}
       footer={<Button label={submitLabel} onPress={submitForm} />}
     >
       <FormNumberStepper

@@ -175,7 +175,6 @@ describe('Redeem…', () => {
 describe('Deduct…', () => {
   async function submitCustomDeduction(amount: string, reason: string) {
     const sheet = await openSheet('Deduct from Maya', { transactions: [buildOpeningBalance(maya, 50)] });
-    await pressButton('Custom reason and amount');
     await fillFields({ Amount: amount, Reason: reason });
     await pressButton('Deduct');
     return sheet;
@@ -203,6 +202,14 @@ describe('Deduct…', () => {
     expect((await readHistory())[0]).toMatchObject({ kind: 'deduct', title: 'Late home', amount: -12 });
   });
 
+  it('offers a custom reason beside the house rules', async () => {
+    await openSheet('Deduct from Maya', { houseRules: [buildHouseRule()] });
+
+    await pressButton('Custom reason and amount');
+
+    expect(screen.getByLabelText('Reason')).toBeOnTheScreen();
+  });
+
   it('requires a reason', async () => {
     await submitCustomDeduction('3', '  ');
 
@@ -218,7 +225,7 @@ describe('Deduct…', () => {
   it('leads to the house rules', async () => {
     await openSheet('Deduct from Maya');
 
-    await pressButton('Add house rules');
+    await pressButton('No house rules yet');
 
     expect(await screen.findByRole('heading', { name: 'House rules' })).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { CoinAmount } from '../../../components/display/CoinAmount';
 import { IconTile } from '../../../components/display/IconTile';
-import { EmptyState } from '../../../components/feedback/EmptyState';
+import { NoticeBanner } from '../../../components/feedback/NoticeBanner';
 import { ListRow } from '../../../components/layout/ListRow';
 import { RowGroup } from '../../../components/layout/RowGroup';
 import { useSheetSubmit } from '../../../components/sheets/useSheetSubmit';
@@ -34,7 +34,8 @@ export function DeductContent({ child, onSaved, onManageItems }: QuickActionProp
   const houseRules = useHouseRules();
   const { data: balance } = useBalance(child.id);
   const submitDeduction = useSheetSubmit(useDeductCredits(), onSaved);
-  const [isCustom, setIsCustom] = useState(false);
+  const hasHouseRules = houseRules.length > 0;
+  const [isCustom, setIsCustom] = useState(!hasHouseRules);
   const title = `Deduct ${family.currencyName}`;
 
   if (isCustom) {
@@ -49,7 +50,18 @@ export function DeductContent({ child, onSaved, onManageItems }: QuickActionProp
         submitLabel="Deduct"
         describeEffect={(amount) => balance && describeDeduction(amount, balance, family)}
         onSubmit={(values) => submitDeduction({ childId: child.id, ...values })}
-        onBack={() => setIsCustom(false)}
+        onBack={hasHouseRules ? () => setIsCustom(false) : undefined}
+        link={
+          !hasHouseRules && (
+            <NoticeBanner
+              tone="primary"
+              icon="home-outline"
+              message="No house rules yet"
+              detail="Add some"
+              onPress={onManageItems}
+            />
+          )
+        }
       />
     );
   }
@@ -68,35 +80,22 @@ export function DeductContent({ child, onSaved, onManageItems }: QuickActionProp
             size="medium"
             onPress={() => setIsCustom(true)}
           />
-          <Button
-            label={houseRules.length > 0 ? 'Edit house rules' : 'Add house rules'}
-            variant="text"
-            size="medium"
-            onPress={onManageItems}
-          />
+          <Button label="Edit house rules" variant="text" size="medium" onPress={onManageItems} />
         </>
       }
     >
       <ScrollView alwaysBounceVertical={false} style={styles.list} contentContainerStyle={styles.content}>
-        {houseRules.length === 0 ? (
-          <EmptyState
-            isCompact
-            title="No house rules yet"
-            message="Agree on a few together, and they will be listed here."
-          />
-        ) : (
-          <RowGroup>
-            {houseRules.map(({ id, title: reason, icon, amount }) => (
-              <ListRow
-                key={id}
-                title={reason}
-                leading={<IconTile icon={icon} />}
-                trailing={<CoinAmount isSigned amount={-amount} />}
-                onPress={() => submitDeduction({ childId: child.id, houseRuleId: id, reason, amount })}
-              />
-            ))}
-          </RowGroup>
-        )}
+        <RowGroup>
+          {houseRules.map(({ id, title: reason, icon, amount }) => (
+            <ListRow
+              key={id}
+              title={reason}
+              leading={<IconTile icon={icon} />}
+              trailing={<CoinAmount isSigned amount={-amount} />}
+              onPress={() => submitDeduction({ childId: child.id, houseRuleId: id, reason, amount })}
+            />
+          ))}
+        </RowGroup>
       </ScrollView>
     </ChildSheetContent>
   );
