@@ -23,6 +23,9 @@ test('child editor and quick start', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Save child' }).click();
   await expect(getSheet(page)).toBeVisible();
   await captureScreen(page, 'child-quick-start');
+  await page.getByRole('button', { name: 'Add 5 tasks' }).click();
+  await expect(page.getByText('Let Leo have a go')).toBeVisible();
+  await captureScreen(page, 'dashboard-first-child');
 });
 
 test('child detail', async ({ openApp }) => {

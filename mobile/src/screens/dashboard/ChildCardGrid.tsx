@@ -12,6 +12,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { useIsCompact } from '../../theme/useIsCompact';
 import { useIsTablet } from '../../theme/useIsTablet';
 import { ChildCard } from './ChildCard';
+import { HandOverOffer } from './HandOverOffer';
 import type { QuickAction } from './quickActions/types';
 
 const CARD_HEIGHT = 170;
@@ -48,7 +49,12 @@ export function ChildCardGrid({ onAction }: ChildCardGridProps) {
 
   return (
     <QueryContent query={summariesQuery} skeleton={skeleton}>
-      {(summaries) => <Grid cells={[...summaries.map(renderCard), <AddChildTile key="addChild" />]} />}
+      {(summaries) => (
+        <>
+          <Grid cells={[...summaries.map(renderCard), <AddChildTile key="addChild" />]} />
+          <HandOverOffer summaries={summaries} />
+        </>
+      )}
     </QueryContent>
   );
 }

@@ -119,6 +119,24 @@ describe('approvals card', () => {
   });
 });
 
+describe('hand-over offer', () => {
+  it("opens the child's own screen in a family that has earned nothing", async () => {
+    await renderApp({ children: [maya], tasks: [reading] });
+
+    await pressButton(/^Let Maya have a go/);
+
+    expect(await screen.findByRole('heading', { name: /^Hi, Maya/ })).toBeOnTheScreen();
+  });
+
+  it('is hidden after the first completion', async () => {
+    await renderApp({ children: [maya], tasks: [reading], transactions: [buildCompletion(maya, reading)] });
+
+    await screen.findByRole('button', { name: /^Maya, 5 stars/ });
+
+    expect(screen.queryByText('Let Maya have a go')).not.toBeOnTheScreen();
+  });
+});
+
 describe('Kiosk button', () => {
   it('starts kiosk after an explanation the first time', async () => {
     await renderApp({ children: [maya] });
