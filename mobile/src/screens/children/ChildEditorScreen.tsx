@@ -62,6 +62,11 @@ function ChildEditor({ initialChild }: { initialChild: Child | undefined }) {
     leaveScreen();
   };
 
+  const openRemoveSheet = () => {
+    Keyboard.dismiss();
+    setIsRemoving(true);
+  };
+
   const handleRemoved = () => {
     setIsRemoving(false);
     // An existing child's editor opens from their page, which closes with it.
@@ -73,11 +78,7 @@ function ChildEditor({ initialChild }: { initialChild: Child | undefined }) {
       header={
         <PageHeader
           title={isNewChild ? 'New child' : 'Edit child'}
-          action={
-            !isNewChild && (
-              <PillButton label="Remove" variant="dangerText" onPress={() => setIsRemoving(true)} />
-            )
-          }
+          action={!isNewChild && <PillButton label="Remove" variant="dangerText" onPress={openRemoveSheet} />}
           onClose={() => navigation.goBack()}
         />
       }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { PillButton } from '../../components/controls/PillButton';
 import { NoticeBanner } from '../../components/feedback/NoticeBanner';
@@ -70,8 +71,13 @@ export function RecordEditorPage<Values extends FieldValues, Draft extends { tit
     else saveEdits();
   };
 
+  const openRemoveSheet = (target: EditableRecord) => {
+    Keyboard.dismiss();
+    setRecordToRemove(target);
+  };
+
   const removeButton = record && !isInactive && (
-    <PillButton label="Remove" variant="dangerText" onPress={() => setRecordToRemove(record)} />
+    <PillButton label="Remove" variant="dangerText" onPress={() => openRemoveSheet(record)} />
   );
 
   return (

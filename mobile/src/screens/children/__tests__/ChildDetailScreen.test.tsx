@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import {
   buildChild,
   buildCompletion,
@@ -127,11 +128,12 @@ describe('history', () => {
 });
 
 it.each([/^Pause tasks/, /^Correct balance/])('goes back to More options from %s', async (optionName) => {
-  await openDetail();
+  const { user } = await openDetail();
   await pressButton('More options');
   await pressButton(optionName);
+  const sheet = within(screen.UNSAFE_getByType(Modal));
 
-  await pressButton('Back');
+  await user.press(sheet.getByRole('button', { name: 'Back' }));
 
   expect(screen.getByRole('heading', { name: 'More options' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { OptionRow } from '../../../components/controls/OptionRow';
 import { ListRow } from '../../../components/layout/ListRow';
@@ -28,6 +28,11 @@ export function DisplayModeField({ form: { control } }: { form: ChildForm }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
 
+  const openSheet = () => {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  };
+
   return (
     <>
       <RowCard>
@@ -35,7 +40,7 @@ export function DisplayModeField({ form: { control } }: { form: ChildForm }) {
           hasChevron
           title="More options"
           subtitle={field.value ? `${DISPLAY_MODES[field.value].title} display` : 'Display matches their age'}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={openSheet}
         />
       </RowCard>
       {isSheetOpen && (
