@@ -24,9 +24,11 @@ export async function loadPinLockout(services: Pick<Services, 'settingsStore' | 
   const { settingsStore, clock, crypto } = services;
   const store = await createPersistedStore<FailuresByProfileId>(settingsStore, 'pinFailures', {});
   const runExclusive = createMutex();
+  const startTimesByProfileId = new Map<string, number>();
 
-  function saveFailures(profileId: string, failures: PinFailures | undefined): Promise<void> {
-    return store.saveState({ ...store.getState(), [profileId]: failures });
+  async function saveFailures(profileId: string, failures: PinFailures | undefined): Promise<void> {
+    await store.saveState({ ...store.getState(), [profileId]: failures });
+    startTimesByProfileId.delete(profileId);
   }
 
   /** Returns 0 when the profile is not locked. */
@@ -34,9 +36,11 @@ export async function loadPinLockout(services: Pick<Services, 'settingsStore' | 
     const failures = store.getState()[profileId];
     if (failures?.count !== MAX_FAILURE_COUNT) return 0;
 
-    const elapsedSeconds = Math.trunc((clock.now() - failures.lastFailureTime) / 1000);
-    // Negative after the clock was set backwards. Waiting for it to catch up could take hours.
-    return elapsedSeconds < 0 ? 0 : Math.max(0, LOCKOUT_SECONDS - elapsedSeconds);
+    const now = clock.now();
+    // A clock that was set to before the lockout restarts it, instead of ending it or extending it by hours.
+    const startTime = Math.min(startTimesByProfileId.get(profileId) ?? failures.lastFailureTime, now);
+    startTimesByProfileId.set(profileId, startTime);
+    return Math.max(0, LOCKOUT_SECONDS - Math.floor((now - startTime) / 1000));
   }
 
   async function checkPin(profile: PinProfile, pin: string): Promise<boolean> {
