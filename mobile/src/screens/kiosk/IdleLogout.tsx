@@ -6,7 +6,8 @@ import { createStyles } from '../../theme/createStyles';
 import { IdleWarning } from './IdleWarning';
 
 interface IdleLogoutProps {
-  warningTitle: string;
+  /** Without it, the timeout has no warning. */
+  warningTitle?: string;
   onTimeout: () => void;
   children: ReactNode;
 }
@@ -16,7 +17,7 @@ export function IdleLogout({ warningTitle, onTimeout, children }: IdleLogoutProp
   const styles = useStyles();
   const { warningSeconds, recordActivity } = useIdleTimer();
   const handleTimeout = useEffectEvent(onTimeout);
-  const isWarning = warningSeconds !== null;
+  const isWarning = warningTitle !== undefined && warningSeconds !== null;
 
   useEffect(() => {
     if (warningSeconds === 0) handleTimeout();

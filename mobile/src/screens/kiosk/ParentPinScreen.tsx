@@ -5,6 +5,7 @@ import type { ChildModeScreenProps } from '../../navigation/types';
 import { useSetChildMode } from '../../queries/childMode';
 import { useFamily } from '../../queries/family';
 import { useTheme } from '../../theme/ThemeProvider';
+import { IdleLogout } from './IdleLogout';
 import { PinPad } from './PinPad';
 
 const PARENT_PIN_LENGTH = { min: 4, max: 6 };
@@ -23,24 +24,31 @@ export function ParentPinScreen({ navigation, route }: ChildModeScreenProps<'Par
   const setChildMode = useSetChildMode();
   const canGoBack = status === 'kiosk' || status === 'handOver';
 
+  function handleTimeout() {
+    // This screen stays mounted below the forgotten PIN's, which must remain open.
+    if (canGoBack && navigation.isFocused()) navigation.goBack();
+  }
+
   return (
-    <PinPad
-      title="Parent PIN"
-      hint={HINTS[status]}
-      profile={{ id: PARENT_PROFILE_ID, hash: family.parentPinHash, salt: family.parentPinSalt }}
-      pinLength={PARENT_PIN_LENGTH}
-      renderAvatar={(size) => (
-        <GlossyGlyph name="lock" backgroundColor={gradient[1]} size={size} borderRadius={size / 2} />
-      )}
-      action={
-        <PillButton
-          label="Forgot PIN?"
-          variant="onScene"
-          onPress={() => navigation.navigate('ForgottenPin')}
-        />
-      }
-      onBack={canGoBack ? () => navigation.goBack() : undefined}
-      onUnlock={() => setChildMode.mutate(null)}
-    />
+    <IdleLogout onTimeout={handleTimeout}>
+      <PinPad
+        title="Parent PIN"
+        hint={HINTS[status]}
+        profile={{ id: PARENT_PROFILE_ID, hash: family.parentPinHash, salt: family.parentPinSalt }}
+        pinLength={PARENT_PIN_LENGTH}
+        renderAvatar={(size) => (
+          <GlossyGlyph name="lock" backgroundColor={gradient[1]} size={size} borderRadius={size / 2} />
+        )}
+        action={
+          <PillButton
+            label="Forgot PIN?"
+            variant="onScene"
+            onPress={() => navigation.navigate('ForgottenPin')}
+          />
+        }
+        onBack={canGoBack ? () => navigation.goBack() : undefined}
+        onUnlock={() => setChildMode.mutate(null)}
+      />
+    </IdleLogout>
   );
 }

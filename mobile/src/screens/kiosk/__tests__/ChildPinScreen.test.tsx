@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildChild, CHILD_PIN } from '../../../testing/builders';
 import { pressDigits } from '../../../testing/pinPad';
-import { renderKiosk } from '../../../testing/renderKiosk';
+import { findPickerHeading, renderKiosk } from '../../../testing/renderKiosk';
 import { pressButton } from '../../../testing/userActions';
 
 const WRONG_PIN = '0000';
@@ -99,4 +99,13 @@ it("shows no pictures on an older child's keys", async () => {
   await screen.findByRole('heading', { name: 'Your PIN, Maya' });
 
   expect(screen.queryByHintText('Apple')).not.toBeOnTheScreen();
+});
+
+it('returns to the picker after two idle minutes', async () => {
+  const { services } = await openPinPad();
+  await pressDigits('12');
+
+  services.clock.advanceTime(120_000);
+
+  expect(await findPickerHeading()).toBeOnTheScreen();
 });

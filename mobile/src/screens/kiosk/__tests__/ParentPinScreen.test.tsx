@@ -81,3 +81,12 @@ it('leads to sign-in when the session has expired', async () => {
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
+
+it('returns to the picker when an unconfirmed PIN is idle for two minutes', async () => {
+  const { services } = await openParentPin();
+  await pressDigits(PARENT_PIN);
+
+  services.clock.advanceTime(120_000);
+
+  expect(await findPickerHeading()).toBeOnTheScreen();
+});
