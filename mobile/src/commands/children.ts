@@ -2,10 +2,10 @@ import { childRepository } from '../database/records';
 import { hasTransactions } from '../database/transactions';
 import type { LocalDate } from '../domain/calendar';
 import type { ChildDraft } from '../domain/drafts';
-import type { Child } from '../domain/entities';
+import type { Child, Transaction } from '../domain/entities';
 import { MAX_RECORD_COUNT } from '../domain/limits';
 import { addPause, endPauses } from '../domain/pauses';
-import { defineCommand } from './context';
+import { defineCommand, type WriteScope } from './context';
 import {
   createRecord,
   getRecord,
@@ -51,6 +51,18 @@ export const restoreChild = defineCommand((scope, id: string) =>
 export const setSavingsGoal = defineCommand((scope, input: { childId: string; rewardId: string | null }) =>
   updateRecord(scope, CHILD, { id: input.childId, fields: { goalRewardId: input.rewardId } }),
 );
+
+/** Clears each savings goal whose reward an approved redemption among `transactions` pays for. */
+export async function endSavingsGoals(scope: WriteScope, transactions: Transaction[]): Promise<void> {
+  const redemptions = transactions.filter(({ kind, status }) => kind === 'redeem' && status === 'approved');
+  if (redemptions.length === 0) return;
+
+  for (const child of await childRepository.list(scope.executor)) {
+    if (redemptions.some(({ childId, refId }) => childId === child.id && refId === child.goalRewardId)) {
+      await saveEdit(scope, CHILD, child, { goalRewardId: null });
+    }
+  }
+}
 
 /** Hides the children's tasks from today through `endDate`. */
 export const pauseChildren = defineCommand(

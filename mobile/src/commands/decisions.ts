@@ -11,6 +11,7 @@ import {
 } from '../domain/decisions';
 import type { Actor, Change, Transaction } from '../domain/entities';
 import { RuleError } from '../domain/RuleError';
+import { endSavingsGoals } from './children';
 import { createChangeHeader, defineCommand, type WriteScope } from './context';
 
 type DecisionInput = Pick<Decision, 'action'> & Partial<Pick<Decision, 'actor' | 'rejectionNote'>>;
@@ -41,6 +42,7 @@ async function saveDecisions(
   }));
   await transactionRepository.store(scope.executor, decidedTransactions, { synced: false });
   await enqueueChanges(scope.executor, changes);
+  if (decision.action === 'approve') await endSavingsGoals(scope, decidedTransactions);
 }
 
 async function decideTransaction(

@@ -3,6 +3,7 @@ import type { Actor } from '../domain/entities';
 import { RuleError } from '../domain/RuleError';
 import { getRewardLimit } from '../domain/usageLimits';
 import { appendTransaction } from './appendTransaction';
+import { endSavingsGoals } from './children';
 import { defineCommand } from './context';
 
 interface Redemption {
@@ -21,7 +22,7 @@ export const redeemReward = defineCommand(async (scope, { childId, rewardId, act
   }
 
   const { reward } = item;
-  return appendTransaction(scope, {
+  const transaction = await appendTransaction(scope, {
     childId,
     actor,
     kind: 'redeem',
@@ -31,4 +32,6 @@ export const redeemReward = defineCommand(async (scope, { childId, rewardId, act
     needsApproval: reward.needsApproval,
     ...getRewardLimit(reward, childId, scope.today),
   });
+  await endSavingsGoals(scope, [transaction]);
+  return transaction;
 });

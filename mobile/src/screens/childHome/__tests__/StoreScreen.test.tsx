@@ -151,6 +151,24 @@ describe('savings goal', () => {
     expect(await findButton('Save up for something')).toBeOnTheScreen();
   });
 
+  it('says that its reward has been requested', async () => {
+    const { user } = await renderStore(20, { rewards: [{ ...movie, needsApproval: true }] }, savingChild);
+
+    await user.press(getButton('Get it! Movie pick'));
+    await user.press(getButton('Yes, ask a parent'));
+
+    expect(await findButton('You asked for Movie pick, 20 of 20 stars')).toBeOnTheScreen();
+  });
+
+  it('can be redeemed again after its request is withdrawn', async () => {
+    const transactions = [buildRedemption(maya, movie, { status: 'pending' })];
+    const { user } = await renderStore(20, { rewards: [movie], transactions }, savingChild);
+
+    await user.press(getButton('Withdraw Movie pick'));
+
+    expect(await findButton('Get it! Movie pick')).toBeOnTheScreen();
+  });
+
   it('is hidden once its reward is inactive', async () => {
     await renderStore(5, { rewards: [{ ...movie, active: false }] }, savingChild);
 

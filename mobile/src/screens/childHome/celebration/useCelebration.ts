@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { formatTimestamp, type LocalDate } from '../../../domain/calendar';
 import type { Reward, Transaction } from '../../../domain/entities';
 import { isDayFinished } from '../../../domain/taskItems';
-import { useAchievements, useRecordCelebration } from '../../../queries/children';
+import { useAchievements, useBalance, useRecordCelebration } from '../../../queries/children';
 import { useToday } from '../../../queries/time';
 import { useUncelebratedEarnings } from '../../../queries/transactions';
 import { useServices } from '../../../services/ServicesContext';
@@ -22,9 +22,12 @@ function useHasBecomeTrue(key: string | undefined, condition: boolean | undefine
 /** The goal, if the child reached it on this visit or through `earnings`. */
 function useReachedGoal(earnings: Transaction[]): Reward | undefined {
   const { goal, savedAmount = 0 } = useSavingsGoal() ?? {};
-  const isReached = goal && savedAmount >= goal.cost;
-  const wasReachedOnVisit = useHasBecomeTrue(goal?.id, isReached);
-  const wasReachedByEarnings = isReached && savedAmount - sumAmounts(earnings) < goal.cost;
+  // Includes reserved credits, so that a withdrawn or rejected request is not celebrated.
+  const balance = useBalance(useChildHome().child.id).data?.current ?? 0;
+  const wasReachedOnVisit = useHasBecomeTrue(goal?.id, goal && balance >= goal.cost);
+  if (!goal || savedAmount < goal.cost) return undefined;
+
+  const wasReachedByEarnings = savedAmount - sumAmounts(earnings) < goal.cost;
   return wasReachedOnVisit || wasReachedByEarnings ? goal : undefined;
 }
 

@@ -10,8 +10,14 @@ import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useChildHome } from '../ChildHomeProvider';
 import { ChildIconTile } from '../tiles/ChildIconTile';
+import { useGoalStatus, type GoalStatus } from './useSavingsGoal';
 
 const MAX_FONT_SCALE = 1.5;
+const TITLE_PREFIXES: Record<GoalStatus, string> = {
+  saving: 'Saving for',
+  reached: 'Saved up for',
+  requested: 'You asked for',
+};
 
 interface SavingsGoalCardProps {
   goal: Reward;
@@ -25,10 +31,11 @@ export function SavingsGoalCard({ goal, savedAmount, onChange, onRedeem }: Savin
   const { coin, colors } = useTheme();
   const { currency, displayMode } = useChildHome();
   const isTeen = displayMode === 'teen';
-  const isReached = savedAmount >= goal.cost;
+  const status = useGoalStatus(goal, savedAmount);
+  const displayedAmount = status === 'saving' ? savedAmount : goal.cost;
   const titleVariant = isTeen ? 'label' : 'cardTitle';
-  const titlePrefix = isReached ? 'Saved up for' : 'Saving for';
-  const savedText = formatNumber(Math.min(savedAmount, goal.cost));
+  const titlePrefix = TITLE_PREFIXES[status];
+  const savedText = formatNumber(displayedAmount);
   const progressText = `${savedText} / ${formatNumber(goal.cost)}`;
 
   return (
@@ -53,13 +60,13 @@ export function SavingsGoalCard({ goal, savedAmount, onChange, onRedeem }: Savin
           <View style={styles.progressRow}>
             <View style={styles.bar}>
               <ProgressBar
-                progress={savedAmount / goal.cost}
+                progress={displayedAmount / goal.cost}
                 height={isTeen ? 4 : 12}
                 color={isTeen ? colors.primary : coin.fill}
                 accessibilityLabel="Savings goal"
               />
             </View>
-            {!isReached && (
+            {status === 'saving' && (
               <Text variant="smallLabel" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {progressText}
               </Text>
@@ -67,7 +74,7 @@ export function SavingsGoalCard({ goal, savedAmount, onChange, onRedeem }: Savin
           </View>
         </View>
       </Touchable>
-      {isReached && (
+      {status === 'reached' && (
         <PillButton
           label="Get it!"
           variant="primary"

@@ -1,7 +1,7 @@
 import type { Reward } from '../../../domain/entities';
 import { isRewardVisible } from '../../../domain/visibility';
 import { useBalance } from '../../../queries/children';
-import { useRewards } from '../../../queries/rewards';
+import { useRewardItems, useRewards } from '../../../queries/rewards';
 import { useChildHome } from '../ChildHomeProvider';
 
 export interface SavingsGoalState {
@@ -22,4 +22,17 @@ export function useSavingsGoal(): SavingsGoalState | undefined {
   const goal = rewards.find(({ id }) => id === child.goalRewardId);
   const candidates = rewards.filter((reward) => reward === goal || reward.cost > savedAmount);
   return { goal, candidates, savedAmount };
+}
+
+export type GoalStatus = 'saving' | 'reached' | 'requested';
+
+/** Reads the Store only while credits are reserved, because only then can a request for `goal` be pending. */
+export function useGoalStatus(goal: Reward, savedAmount: number): GoalStatus {
+  const { child } = useChildHome();
+  const hasReservedCredits = useBalance(child.id).data?.current !== savedAmount;
+  const { data: items } = useRewardItems(child.id, { isSubscribed: hasReservedCredits });
+  const goalItem = items?.find(({ reward }) => reward.id === goal.id);
+
+  if (hasReservedCredits && goalItem?.pendingRedemptions.length) return 'requested';
+  return savedAmount >= goal.cost ? 'reached' : 'saving';
 }
