@@ -3,12 +3,12 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Coin } from '../../../components/display/Coin';
 import { Text } from '../../../components/display/Text';
-import { formatCredits, formatNumber, getCurrencyUnit } from '../../../domain/currency';
+import { formatCredits, getCurrencyUnit } from '../../../domain/currency';
 import { useChildNavigation } from '../../../navigation/types';
 import { createStyles } from '../../../theme/createStyles';
 import { useLatestBurstId } from '../celebration/useBursts';
 import { useChildHome } from '../ChildHomeProvider';
-import { useCountUp } from './useCountUp';
+import { CountUpText } from './CountUpText';
 import { usePulse } from './usePulse';
 
 const MIN_LONG_AMOUNT = 1000;
@@ -17,7 +17,6 @@ export function BalanceButton({ amount }: { amount: number }) {
   const styles = useStyles();
   const navigation = useChildNavigation();
   const { currency, displayMode } = useChildHome();
-  const displayedAmount = useCountUp(amount);
   const pulse = usePulse(useLatestBurstId());
   const coinStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 + 0.25 * pulse.get() }, { rotate: `${-18 * pulse.get()}deg` }],
@@ -38,15 +37,14 @@ export function BalanceButton({ amount }: { amount: number }) {
         </Animated.View>
       )}
       <View style={styles.texts}>
-        <Text
+        <CountUpText
+          value={amount}
           variant="balance"
           color="onScene"
           style={[isLong && styles.longAmount, isTeen && styles.teenAmount]}
-        >
-          {formatNumber(displayedAmount)}
-        </Text>
+        />
         <Text variant={isTeen ? 'label' : 'amount'} color="onScene" maxFontSizeMultiplier={1.3}>
-          {getCurrencyUnit(displayedAmount, currency)}
+          {getCurrencyUnit(amount, currency)}
         </Text>
       </View>
     </Touchable>

@@ -4,7 +4,7 @@ import { Text } from '../../../components/display/Text';
 import { formatNumber } from '../../../domain/currency';
 import type { ColorName } from '../../../theme/buildTheme';
 import { createStyles } from '../../../theme/createStyles';
-import { useCountUp } from './useCountUp';
+import { CountUpText } from './CountUpText';
 
 export interface HeaderSummaryProps {
   icon: ReactNode;
@@ -16,14 +16,11 @@ export interface HeaderSummaryProps {
 
 export function HeaderSummary({ icon, value, caption, color = 'onScene' }: HeaderSummaryProps) {
   const styles = useStyles();
-  const displayedValue = useCountUp(value);
   return (
     <View accessible role="group" aria-label={`${formatNumber(value)} ${caption}`} style={styles.row}>
       <View>{icon}</View>
       <View style={styles.texts}>
-        <Text variant="screenTitle" color={color} maxFontSizeMultiplier={1.2}>
-          {formatNumber(displayedValue)}
-        </Text>
+        <CountUpText value={value} variant="screenTitle" color={color} maxFontSizeMultiplier={1.2} />
         <Text variant="label" color={color} maxFontSizeMultiplier={1.2} style={styles.caption}>
           {caption}
         </Text>
