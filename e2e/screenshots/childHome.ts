@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { buildDemoFamily } from '../../dev/seeds/demo/demoFamily';
+import { pushChanges } from '../../dev/seeds/seedFamily';
 import { buildStressFamily } from '../../dev/seeds/stressFamily';
 import { copyRewardTemplate, copyTaskTemplate } from '../../dev/seeds/templates';
 import { addDays } from '../../mobile/src/domain/calendar';
@@ -15,7 +16,7 @@ import {
 import { THEME_NAMES } from '../../mobile/src/theme/palette';
 import { captureScreen } from '../support/capture';
 import { getCelebration, getTile, handToChild } from '../support/childHome';
-import { goOffline } from '../support/device';
+import { goOffline, signIn } from '../support/device';
 import { test } from '../support/fixtures';
 
 /** One child whose tiles cover every status. */
@@ -192,10 +193,17 @@ for (const [displayName, childName] of Object.entries({
   });
 }
 
-for (const theme of THEME_NAMES) {
-  test(`${theme} theme`, async ({ openApp }) => {
-    const page = await openApp({ ...buildStatusFamily(), family: buildFamily({ theme }) });
-    await handToChild(page, 'Maya');
-    await captureTabs(page, `child-${theme}`, ['Tasks', 'Store']);
-  });
-}
+test('every theme', async ({ createFamily, openDevice }) => {
+  const { id, owner } = await createFamily(buildStatusFamily());
+  const page = await openDevice();
+  await signIn(page, owner);
+  await handToChild(page, 'Maya');
+
+  for (const theme of THEME_NAMES) {
+    const record = { ...buildFamily({ id, theme }), updatedAt: new Date() };
+    const pullResponse = page.waitForResponse(/\/sync\/pull/);
+    await pushChanges(owner, [{ type: 'saveFamily', record }]);
+    await pullResponse;
+    await captureScreen(page, `child-${theme}`);
+  }
+});

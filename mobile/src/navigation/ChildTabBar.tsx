@@ -5,6 +5,7 @@ import { Icon } from '../components/display/Icon';
 import { Text } from '../components/display/Text';
 import { useServices } from '../services/ServicesContext';
 import { createStyles } from '../theme/createStyles';
+import { useIsCompact } from '../theme/useIsCompact';
 import type { ChildTabParamList } from './types';
 
 const TABS = {
@@ -15,6 +16,7 @@ const TABS = {
 
 export function ChildTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { playHaptic } = useServices();
 
   function selectTab(name: string) {
@@ -36,10 +38,14 @@ export function ChildTabBar({ state, navigation, insets }: BottomTabBarProps) {
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => selectTab(name)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
+              style={[styles.tab, isCompact && styles.compactTab, isSelected && styles.selectedTab]}
             >
               <Icon name={icon} size={26} color={color} />
-              <Text variant="cardTitle" color={color} maxFontSizeMultiplier={1.1}>
+              <Text
+                variant={isCompact ? 'smallLabel' : 'cardTitle'}
+                color={color}
+                maxFontSizeMultiplier={1.1}
+              >
                 {label}
               </Text>
             </Touchable>
@@ -67,5 +73,6 @@ const useStyles = createStyles(({ colors, layout, radius, spacing, touchSize }) 
     minHeight: touchSize.primaryAction,
     borderRadius: radius.card,
   },
+  compactTab: { flexBasis: 0, flexDirection: 'column', gap: 0, minHeight: touchSize.control + spacing.xs },
   selectedTab: { backgroundColor: colors.primaryTint },
 }));

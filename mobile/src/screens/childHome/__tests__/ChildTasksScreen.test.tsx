@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   buildChild,
   buildCompletion,
@@ -10,7 +11,7 @@ import {
   buildTransaction,
   TODAY,
 } from '../../../testing/builders';
-import { getButton, renderChildHome } from '../../../testing/renderChildHome';
+import { findButton, getButton, renderChildHome } from '../../../testing/renderChildHome';
 
 const maya = buildChild({ earnedBadgeIds: ['first-task'] });
 const childIds = [maya.id];
@@ -119,5 +120,30 @@ describe('ChildTasksScreen', () => {
     await user.press(getButton('Read aloud: Reading time'));
 
     expect(services.speakText).toHaveBeenCalledWith('Reading time, 5 stars, tap when done');
+  });
+});
+
+describe('ChildTasksScreen on a phone', () => {
+  const initialWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...initialWindow, width: 390, height: 844 } }));
+  afterAll(() => Dimensions.set({ window: initialWindow }));
+
+  function listTimesOfDay(): unknown[] {
+    return screen.getAllByText(/^(Morning|Any time)$/).map((text): unknown => text.props.children);
+  }
+
+  it('lists last a time of day that was finished before the visit', async () => {
+    await renderChildHome(maya, { tasks: [reading, bed], transactions: [buildCompletion(maya, bed)] });
+
+    expect(listTimesOfDay()).toEqual(['Any time', 'Morning']);
+  });
+
+  it('does not move a time of day that is finished during the visit', async () => {
+    const { user } = await renderChildHome(maya, { tasks: [reading, bed] });
+
+    await user.press(getButton(/^Make your bed, /));
+    await findButton('Make your bed, 5 stars, done today');
+
+    expect(listTimesOfDay()).toEqual(['Morning', 'Any time']);
   });
 });

@@ -7,7 +7,7 @@ const CASES: [expected: string, status: TaskStatus, fields: Partial<Task>][] = [
   ['tap when done', 'available', {}],
   ['your turn', 'available', { assignmentMode: 'rotation' }],
   ['be the first', 'available', { assignmentMode: 'exclusive' }],
-  ['any time', 'available', { frequency: 'unlimited' }],
+  ['no limit', 'available', { frequency: 'unlimited' }],
   ['once this week', 'available', { frequency: 'weekly' }],
   ['pending', 'pending', {}],
   ['done today', 'done', {}],
@@ -27,6 +27,6 @@ describe('describeTaskItem', () => {
 
     const actual = describeTaskItem({ task, status: 'available', completions: [completion, completion] });
 
-    expect(actual.map(({ text }) => text)).toEqual(['any time', '2 pending']);
+    expect(actual.map(({ text }) => text)).toEqual(['no limit', '2 pending']);
   });
 });

@@ -65,7 +65,7 @@ describe('completing a task', () => {
 
     await user.press(await screen.findByRole('button', { name: /done once$/, disabled: false }));
 
-    expect(await findButton('Kindness, 5 stars, any time, done 2 times')).toBeOnTheScreen();
+    expect(await findButton('Kindness, 5 stars, no limit, done 2 times')).toBeOnTheScreen();
   });
 
   it('makes a done tile available at midnight, offline and without a restart', async () => {

@@ -36,7 +36,7 @@ export function FullScreenCelebration({ message, onDismiss }: CelebrationViewPro
   const isMotionReduced = useReducedMotion();
 
   return (
-    <Animated.View entering={SCREEN_ENTRY} style={styles.screen}>
+    <Animated.View accessibilityViewIsModal entering={SCREEN_ENTRY} style={styles.screen}>
       <StatusBar style="light" />
       <SceneBackground />
       {!isMotionReduced && (

@@ -17,6 +17,8 @@ import { useCelebration } from './useCelebration';
 
 /** Long enough to see the tile and the balance change. Each new completion restarts it. */
 const PRESENTATION_DELAY_MS = 1100;
+/** Long enough for the profile to open, and short enough to precede the child's first tap. */
+const ARRIVAL_DELAY_MS = 350;
 const BASE_DURATION_MS = 2800;
 const DURATION_PER_LINE_MS = 900;
 
@@ -29,12 +31,18 @@ export function PendingCelebration() {
   if (!celebration || balance === undefined || isSheetOpen || !isFocused) return null;
 
   const message = buildCelebrationMessage(celebration, { childName: child.name, balance, currency });
+  const isArrival = celebration.wasAway && !celebration.lastCompletion;
   return (
-    <TimedCelebration key={celebration.lastCompletion?.id} message={message} onDismiss={dismissCelebration} />
+    <TimedCelebration
+      key={celebration.lastCompletion?.id}
+      message={message}
+      delayMs={isArrival ? ARRIVAL_DELAY_MS : PRESENTATION_DELAY_MS}
+      onDismiss={dismissCelebration}
+    />
   );
 }
 
-function TimedCelebration({ message, onDismiss }: CelebrationViewProps) {
+function TimedCelebration({ message, delayMs, onDismiss }: CelebrationViewProps & { delayMs: number }) {
   const { displayMode } = useChildHome();
   const { playHaptic } = useServices();
   const [isVisible, setIsVisible] = useState(false);
@@ -45,7 +53,7 @@ function TimedCelebration({ message, onDismiss }: CelebrationViewProps) {
     AccessibilityInfo.announceForAccessibility(formatCelebrationMessage(message));
   }
 
-  useTimeout(showCelebration, PRESENTATION_DELAY_MS);
+  useTimeout(showCelebration, isVisible ? null : delayMs);
   useTimeout(onDismiss, isVisible ? BASE_DURATION_MS + message.lines.length * DURATION_PER_LINE_MS : null);
 
   if (!isVisible) return null;

@@ -7,19 +7,24 @@ import { Text } from '../../../components/display/Text';
 import { Card } from '../../../components/layout/Card';
 import { TopOverlay } from '../../../components/snackbar/TopOverlay';
 import { createStyles } from '../../../theme/createStyles';
+import { useHasSidebar } from '../layout/useGridLayout';
 import { CelebrationLineRow } from './CelebrationLineRow';
 import { formatCelebrationMessage, type CelebrationViewProps } from './celebrationMessage';
 
 const ENTRY_ANIMATION = FadeInUp.duration(220);
 
-/** The teen display's celebration: a card at the top of the screen, without confetti or mascot. */
+/** The teen display's celebration: a card that leaves the exit button uncovered, without confetti or mascot. */
 export function QuietCelebration({ message, onDismiss }: CelebrationViewProps) {
   const styles = useStyles();
+  const hasSidebar = useHasSidebar();
   const { title, subtitle, featuredBadgeId, lines } = message;
 
   return (
     <TopOverlay>
-      <Animated.View entering={ENTRY_ANIMATION} style={styles.container}>
+      <Animated.View
+        entering={ENTRY_ANIMATION}
+        style={[styles.container, hasSidebar ? styles.besideSidebar : styles.belowExitButton]}
+      >
         <Touchable
           aria-label={formatCelebrationMessage(message)}
           accessibilityHint="Closes this message"
@@ -47,8 +52,10 @@ export function QuietCelebration({ message, onDismiss }: CelebrationViewProps) {
   );
 }
 
-const useStyles = createStyles(({ layout, shadows, spacing }) => ({
-  container: { alignSelf: 'center', width: '100%', maxWidth: layout.sheetMaxWidth },
+const useStyles = createStyles(({ layout, shadows, spacing, touchSize }) => ({
+  container: { width: '100%', maxWidth: layout.sheetMaxWidth },
+  besideSidebar: { alignSelf: 'flex-end', marginTop: spacing.sm },
+  belowExitButton: { alignSelf: 'center', marginTop: touchSize.control + spacing.lg },
   card: { paddingVertical: spacing.md, boxShadow: shadows.floating },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },

@@ -1,16 +1,17 @@
 import { isDayFinished } from '../../../domain/taskItems';
+import { useIsCompact } from '../../../theme/useIsCompact';
 import { useIsTablet } from '../../../theme/useIsTablet';
-import { useHasSidebar, useIsNarrowPhone } from '../layout/useGridLayout';
+import { useHasSidebar } from '../layout/useGridLayout';
 import { useTodayTasks } from '../tasks/useTodayTasks';
 import { AnimatedMascot } from './AnimatedMascot';
 
-const SIZES = { narrowPhone: 84, standard: 116, portraitTablet: 168 };
+const SIZES = { compact: 84, standard: 116, portraitTablet: 168 };
 
 function useMascotSize(): number {
-  const isNarrow = useIsNarrowPhone();
+  const isCompact = useIsCompact();
   const isTablet = useIsTablet();
   const hasSidebar = useHasSidebar();
-  if (isNarrow) return SIZES.narrowPhone;
+  if (isCompact) return SIZES.compact;
   return isTablet && !hasSidebar ? SIZES.portraitTablet : SIZES.standard;
 }
 

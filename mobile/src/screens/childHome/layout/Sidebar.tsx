@@ -25,12 +25,6 @@ export function Sidebar({ tabBar }: { tabBar: ReactNode }) {
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  sidebar: {
-    width: SIDEBAR_WIDTH,
-    height: '100%',
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  sidebar: { width: SIDEBAR_WIDTH, height: '100%', backgroundColor: colors.surface },
   cards: { gap: spacing.md, padding: spacing.lg },
 }));

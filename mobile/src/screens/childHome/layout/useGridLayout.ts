@@ -7,7 +7,7 @@ import { useChildHome } from '../ChildHomeProvider';
 export const SIDEBAR_WIDTH = 380;
 
 const MIN_WINDOW_WIDTH_FOR_SIDEBAR = 900;
-const MIN_STANDARD_PHONE_WIDTH = 360;
+const MIN_REGULAR_WINDOW_HEIGHT = 740;
 const TABLET_TILE_SCALE = 1.25;
 /** Tiles have room for text up to this scale, and widen beyond it. */
 const MAX_FITTING_FONT_SCALE = 1.2;
@@ -20,8 +20,10 @@ export function useHasSidebar(): boolean {
   return width >= MIN_WINDOW_WIDTH_FOR_SIDEBAR && width > height;
 }
 
-export function useIsNarrowPhone(): boolean {
-  return useWindowDimensions().width < MIN_STANDARD_PHONE_WIDTH;
+/** True on a short phone or with large text, where a card above the grid would push every tile off screen. */
+export function useIsShortWindow(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_REGULAR_WINDOW_HEIGHT;
 }
 
 export function useGridLayout(minTileWidth: number) {

@@ -44,7 +44,7 @@ export function StoreScreen() {
           pose="sleep"
           icon="bag-handle"
           title="The Store is empty"
-          message={`Ask a parent to add some rewards. Your ${currency.currencyName} will keep.`}
+          message={`Ask a parent to add some rewards. You keep all your ${currency.currencyName}.`}
         />
       }
       query={query}

@@ -1,6 +1,5 @@
 import { Coin } from '../../../components/display/Coin';
 import { getCurrencyUnit } from '../../../domain/currency';
-import type { TimeOfDay } from '../../../domain/entities';
 import type { TaskItem } from '../../../domain/taskItems';
 import { useAllChildren, useBalance } from '../../../queries/children';
 import { useChildHome } from '../ChildHomeProvider';
@@ -9,31 +8,21 @@ import { HeaderSummary } from '../header/HeaderSummary';
 import { HomeHeader } from '../header/HomeHeader';
 import { TabHeader } from '../header/TabHeader';
 import { GridPage } from '../layout/GridPage';
-import type { GridSection } from '../layout/gridRows';
 import { ProfileLinks } from '../layout/ProfileLinks';
-import { MIN_TILE_WIDTHS, useHasSidebar } from '../layout/useGridLayout';
+import { MIN_TILE_WIDTHS, useHasSidebar, useIsShortWindow } from '../layout/useGridLayout';
 import { DayProgressRow } from './DayProgressRow';
 import { NoTasksState } from './NoTasksState';
 import { TaskTile } from './TaskTile';
-import { TimeOfDayHeading } from './TimeOfDayHeading';
+import { useTaskSections } from './useTaskSections';
 import { useTodayTasks } from './useTodayTasks';
-
-const TIMES_OF_DAY: TimeOfDay[] = ['morning', 'afternoon', 'evening', 'any'];
-
-/** A family that sets no times of day gets one section without a heading. */
-function groupByTimeOfDay(items: TaskItem[]): GridSection<TaskItem>[] {
-  const hasHeadings = items.some(({ task }) => task.timeOfDay !== 'any');
-  return TIMES_OF_DAY.map((timeOfDay) => ({
-    heading: hasHeadings && <TimeOfDayHeading timeOfDay={timeOfDay} />,
-    items: items.filter(({ task }) => task.timeOfDay === timeOfDay),
-  }));
-}
 
 export function ChildTasksScreen() {
   const { child, displayMode } = useChildHome();
   const siblings = useAllChildren().filter(({ id }) => id !== child.id);
   const hasSidebar = useHasSidebar();
+  const isShortWindow = useIsShortWindow();
   const { query, progress } = useTodayTasks();
+  const sections = useTaskSections();
 
   function renderTile(item: TaskItem) {
     const sibling = siblings.find(({ id }) => id === item.completions[0]?.childId);
@@ -46,14 +35,21 @@ export function ChildTasksScreen() {
       collapsedSummary={<BalanceSummary />}
       introduction={
         <>
-          {!hasSidebar && <SavingsGoalSection />}
+          {!hasSidebar && !isShortWindow && <SavingsGoalSection />}
           {progress.totalCount > 0 && <DayProgressRow progress={progress} />}
         </>
       }
-      footer={!hasSidebar && <ProfileLinks />}
+      footer={
+        !hasSidebar && (
+          <>
+            {isShortWindow && <SavingsGoalSection />}
+            <ProfileLinks />
+          </>
+        )
+      }
       emptyState={<NoTasksState />}
       query={query}
-      sections={groupByTimeOfDay(query.data ?? [])}
+      sections={sections}
       minTileWidth={MIN_TILE_WIDTHS[displayMode]}
       getKey={({ task }) => task.id}
       renderTile={renderTile}

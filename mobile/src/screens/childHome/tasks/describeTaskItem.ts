@@ -9,7 +9,7 @@ function describeAvailability(task: Task): TileStatus {
   const recurrence = getRecurrence(task);
   const icon = 'ellipse-outline';
   if (task.assignmentMode === 'rotation') return { text: 'your turn', icon };
-  if (recurrence === 'unlimited') return { text: 'any time', icon: 'infinite' };
+  if (recurrence === 'unlimited') return { text: 'no limit', icon: 'infinite' };
   if (task.assignmentMode === 'exclusive') return { text: 'be the first', icon };
   if (recurrence === 'weekly') return { text: 'once this week', icon };
   return { text: 'tap when done', icon };

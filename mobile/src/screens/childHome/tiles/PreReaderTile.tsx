@@ -3,7 +3,7 @@ import { Coin } from '../../../components/display/Coin';
 import { Text } from '../../../components/display/Text';
 import { formatNumber } from '../../../domain/currency';
 import { createStyles } from '../../../theme/createStyles';
-import { useIsNarrowPhone } from '../layout/useGridLayout';
+import { useIsCompact } from '../../../theme/useIsCompact';
 import { TileDetails } from './TileDetails';
 import { TileFrame } from './TileFrame';
 import { TileIcon } from './TileIcon';
@@ -14,7 +14,7 @@ const MAX_COIN_COUNT = 5;
 
 export function PreReaderTile(props: TileLayoutProps) {
   const styles = useStyles();
-  const isNarrow = useIsNarrowPhone();
+  const isCompact = useIsCompact();
   const { icon, title, amount, appearance, secondaryButtons } = props;
   const textColor = getTileTextColor(appearance);
   const coinCount = amount <= MAX_COIN_COUNT ? amount : 1;
@@ -22,14 +22,14 @@ export function PreReaderTile(props: TileLayoutProps) {
   return (
     <View style={styles.container}>
       <TileFrame {...props} faceStyle={styles.face}>
-        <TileIcon icon={icon} appearance={appearance} size={isNarrow ? 72 : 104} />
+        <TileIcon icon={icon} appearance={appearance} size={isCompact ? 72 : 104} />
         <View style={styles.texts}>
           <Text variant="sheetTitle" color={textColor} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
           <View style={styles.coins}>
             {Array.from({ length: coinCount }, (_, index) => (
-              <Coin key={index} size={isNarrow ? 19 : 24} />
+              <Coin key={index} size={isCompact ? 19 : 24} />
             ))}
             <Text variant="amount" color={textColor} maxFontSizeMultiplier={1.3} style={styles.amount}>
               {formatNumber(amount)}

@@ -3,27 +3,27 @@ import { Coin } from '../../../components/display/Coin';
 import { Text } from '../../../components/display/Text';
 import { formatNumber } from '../../../domain/currency';
 import { createStyles } from '../../../theme/createStyles';
-import { useIsNarrowPhone } from '../layout/useGridLayout';
+import { useIsCompact } from '../../../theme/useIsCompact';
 import { TileDetails } from './TileDetails';
 import { TileFrame } from './TileFrame';
 import { TileIcon } from './TileIcon';
 import { getTileTextColor, type TileLayoutProps } from './tileProps';
 
 /** From these amounts on, the figure is drawn smaller, to stay clear of the picture. */
-const MIN_LONG_AMOUNTS = { narrowPhone: 100, standard: 1000 };
+const MIN_LONG_AMOUNTS = { compact: 100, standard: 1000 };
 
 export function StandardTile(props: TileLayoutProps) {
   const styles = useStyles();
-  const isNarrow = useIsNarrowPhone();
+  const isCompact = useIsCompact();
   const { icon, title, amount, appearance, secondaryButtons } = props;
   const textColor = getTileTextColor(appearance);
-  const isLongAmount = amount >= (isNarrow ? MIN_LONG_AMOUNTS.narrowPhone : MIN_LONG_AMOUNTS.standard);
+  const isLongAmount = amount >= (isCompact ? MIN_LONG_AMOUNTS.compact : MIN_LONG_AMOUNTS.standard);
 
   return (
     <View style={styles.container}>
       <TileFrame {...props} faceStyle={styles.face}>
         <View style={styles.pictureRow}>
-          <TileIcon icon={icon} appearance={appearance} size={isNarrow ? 50 : 62} />
+          <TileIcon icon={icon} appearance={appearance} size={isCompact ? 50 : 62} />
           <View style={[styles.amount, isLongAmount && styles.longAmount]}>
             <Coin size={isLongAmount ? 14 : 18} />
             <Text variant={isLongAmount ? 'caption' : 'amount'} color={textColor} maxFontSizeMultiplier={1.2}>

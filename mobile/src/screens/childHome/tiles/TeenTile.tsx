@@ -7,7 +7,7 @@ import { ProgressBar } from '../../../components/display/ProgressBar';
 import { Text } from '../../../components/display/Text';
 import { formatNumber } from '../../../domain/currency';
 import { createStyles } from '../../../theme/createStyles';
-import { useIsNarrowPhone } from '../layout/useGridLayout';
+import { useIsCompact } from '../../../theme/useIsCompact';
 import { getTileTextColor, type TileContentProps, type TileLayoutProps } from './tileProps';
 
 const STATE_ICONS = {
@@ -19,7 +19,7 @@ const STATE_ICONS = {
 
 export function TeenTile(props: TileLayoutProps) {
   const styles = useStyles();
-  const isNarrow = useIsNarrowPhone();
+  const isCompact = useIsCompact();
   const { icon, appearance, actionLabel, accessibilityLabel, isDisabled, onPress } = props;
   const isAvailable = appearance === 'available';
 
@@ -34,7 +34,7 @@ export function TeenTile(props: TileLayoutProps) {
       >
         <IconTile icon={icon} size={40} isGreyed={!isAvailable} />
         <TeenTileTexts {...props} />
-        {!isNarrow && <TeenTileAmount {...props} />}
+        {!isCompact && <TeenTileAmount {...props} />}
         {actionLabel === undefined ? (
           <Icon size={26} {...STATE_ICONS[appearance]} />
         ) : (
@@ -48,13 +48,13 @@ export function TeenTile(props: TileLayoutProps) {
 
 function TeenTileTexts({ title, amount, appearance, statuses, progress }: TileContentProps) {
   const styles = useStyles();
-  const isNarrow = useIsNarrowPhone();
+  const isCompact = useIsCompact();
   return (
     <View style={styles.texts}>
       <Text variant="label" color={getTileTextColor(appearance)} maxFontSizeMultiplier={1.6}>
         {title}
       </Text>
-      {isNarrow && <TeenTileAmount amount={amount} appearance={appearance} />}
+      {isCompact && <TeenTileAmount amount={amount} appearance={appearance} />}
       {statuses.length > 0 && (
         <Text variant="footnote" color={statuses[0]?.color ?? 'textSecondary'} maxFontSizeMultiplier={1.6}>
           {statuses.map(({ text }) => text).join(' · ')}

@@ -5,14 +5,14 @@ import { ProgressBar } from '../../../components/display/ProgressBar';
 import { Text } from '../../../components/display/Text';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { useIsNarrowPhone } from '../layout/useGridLayout';
+import { useIsCompact } from '../../../theme/useIsCompact';
 import type { TileContentProps } from './tileProps';
 
 /** The lines below a tile's title: its progress, statuses and action label. */
 export function TileDetails({ icon, title, statuses, progress, actionLabel }: TileContentProps) {
   const styles = useStyles();
   const { coin, colors, getHue } = useTheme();
-  const isNarrow = useIsNarrowPhone();
+  const isCompact = useIsCompact();
   const hueColor = getHue(getCatalogIcon(icon).hue).text;
 
   return (
@@ -29,9 +29,9 @@ export function TileDetails({ icon, title, statuses, progress, actionLabel }: Ti
         const color = status.color ? colors[status.color] : hueColor;
         return (
           <View key={status.text} style={styles.status}>
-            <Ionicons aria-hidden name={status.icon} size={isNarrow ? 16 : 18} color={color} />
+            <Ionicons aria-hidden name={status.icon} size={isCompact ? 16 : 18} color={color} />
             <Text
-              variant={isNarrow ? 'caption' : 'smallLabel'}
+              variant={isCompact ? 'caption' : 'smallLabel'}
               numberOfLines={2}
               style={[styles.statusText, { color }]}
             >
