@@ -11,7 +11,7 @@ export interface CatalogIcon {
   keywords: string;
 }
 
-export interface IconGroup {
+interface IconGroup {
   title: string;
   icons: CatalogIcon[];
 }

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { ChildMode } from '../kiosk/childMode';
 import { createIdleTimer, IDLE_WARNING_SECONDS } from '../kiosk/idleTimer';
@@ -35,15 +35,15 @@ export function useStartKiosk() {
   return useMutation({ mutationFn: startKiosk, meta: { shouldReportError: true } });
 }
 
-/** Starts on mount. `warningSeconds` is null until the warning is due, and 0 at the timeout. */
-export function useIdleTimer() {
+/** Starts each time `isEnabled` becomes true. `warningSeconds` is null until the warning, and 0 at the timeout. */
+export function useIdleTimer(isEnabled: boolean) {
   const { clock } = useServices();
-  const [{ getRemainingSeconds, recordActivity }] = useState(() => createIdleTimer(clock));
+  const timer = useMemo(() => (isEnabled ? createIdleTimer(clock) : undefined), [clock, isEnabled]);
 
   const warningSeconds = useCountdown(() => {
-    const remainingSeconds = getRemainingSeconds();
+    const remainingSeconds = timer?.getRemainingSeconds() ?? Infinity;
     return remainingSeconds <= IDLE_WARNING_SECONDS ? remainingSeconds : null;
   });
 
-  return { warningSeconds, recordActivity };
+  return { warningSeconds, recordActivity: () => timer?.recordActivity() };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { ModalOverlayContext } from '../../components/sheets/ModalOverlay';
@@ -15,7 +16,7 @@ interface IdleLogoutProps {
 /** Warns, then calls `onTimeout`, when nothing inside it is touched. Touches in a sheet bubble to it too. */
 export function IdleLogout({ warningTitle, onTimeout, children }: IdleLogoutProps) {
   const styles = useStyles();
-  const { warningSeconds, recordActivity } = useIdleTimer();
+  const { warningSeconds, recordActivity } = useIdleTimer(useIsFocused());
   const handleTimeout = useEffectEvent(onTimeout);
   const isWarning = warningTitle !== undefined && warningSeconds !== null;
 

@@ -23,14 +23,10 @@ export function ParentPinScreen({ navigation, route }: ChildModeScreenProps<'Par
   const family = useFamily();
   const setChildMode = useSetChildMode();
   const canGoBack = status === 'kiosk' || status === 'handOver';
-
-  function handleTimeout() {
-    // This screen stays mounted below the forgotten PIN's, which must remain open.
-    if (canGoBack && navigation.isFocused()) navigation.goBack();
-  }
+  const closeScreen = canGoBack ? () => navigation.goBack() : undefined;
 
   return (
-    <IdleLogout onTimeout={handleTimeout}>
+    <IdleLogout onTimeout={() => closeScreen?.()}>
       <PinPad
         title="Parent PIN"
         hint={HINTS[status]}
@@ -46,7 +42,7 @@ export function ParentPinScreen({ navigation, route }: ChildModeScreenProps<'Par
             onPress={() => navigation.navigate('ForgottenPin')}
           />
         }
-        onBack={canGoBack ? () => navigation.goBack() : undefined}
+        onBack={closeScreen}
         onUnlock={() => setChildMode.mutate(null)}
       />
     </IdleLogout>

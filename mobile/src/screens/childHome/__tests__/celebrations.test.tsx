@@ -68,7 +68,7 @@ describe('full-screen celebration', () => {
     await user.press(getButton(/^Reading time, /));
     await screen.findByText('All done, Maya!');
 
-    await user.press(getButton('Undo'));
+    await user.press(await findButton('Undo'));
     await user.press(screen.getByRole('tab', { name: 'Badges' }));
 
     expect(await screen.findByLabelText('First step, Do 1 task, 0 of 1')).toBeOnTheScreen();

@@ -31,5 +31,5 @@ export const ProfileLinks = memo(function ProfileLinks() {
 
 const useStyles = createStyles(({ radius, spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  link: { flexGrow: 1, minWidth: '45%', borderRadius: radius.card },
+  link: { flexGrow: 1, borderRadius: radius.card },
 }));

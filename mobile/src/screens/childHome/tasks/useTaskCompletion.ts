@@ -4,6 +4,7 @@ import { formatCredits, type Currency } from '../../../domain/currency';
 import type { Transaction } from '../../../domain/entities';
 import { useCompleteTask } from '../../../queries/tasks';
 import { useServices } from '../../../services/ServicesContext';
+import { useIsCompact } from '../../../theme/useIsCompact';
 import { useTimeout } from '../../../utils/useTimeout';
 import { useChildHome } from '../ChildHomeProvider';
 import { useUndoUsage } from '../tiles/useUndoUsage';
@@ -11,16 +12,18 @@ import { useUndoUsage } from '../tiles/useUndoUsage';
 /** A tile ignores taps for this long after one, so that a double tap counts once. */
 const TAP_LOCK_DURATION_MS = 1500;
 
-function describeCompletion({ title, amount, status }: Transaction, currency: Currency): string {
-  return status === 'pending'
-    ? `${title} sent for approval`
-    : `+${formatCredits(amount, currency)} for ${title}`;
+/** A compact window omits the title, because a second line would cover the next tile. */
+function describeCompletion({ title, amount, status }: Transaction, currency: Currency, isCompact: boolean) {
+  if (status === 'pending') return isCompact ? 'Sent for approval' : `${title} sent for approval`;
+  const amountText = `+${formatCredits(amount, currency)}`;
+  return isCompact ? amountText : `${amountText} for ${title}`;
 }
 
 export function useTaskCompletion(taskId: string, onCompleted: (transaction: Transaction) => void) {
   const { child, currency, overlayStore } = useChildHome();
   const { playHaptic } = useServices();
   const { showSnackbar } = useSnackbar();
+  const isCompact = useIsCompact();
   const completion = useCompleteTask();
   const undoUsage = useUndoUsage();
   const [isLocked, setIsLocked] = useState(false);
@@ -31,7 +34,7 @@ export function useTaskCompletion(taskId: string, onCompleted: (transaction: Tra
     playHaptic(transaction.status === 'pending' ? 'impact' : 'success');
     overlayStore.getState().setLastCompletion(transaction);
     showSnackbar({
-      message: describeCompletion(transaction, currency),
+      message: describeCompletion(transaction, currency, isCompact),
       action: { label: 'Undo', onPress: () => undoUsage(transaction.id) },
     });
     onCompleted(transaction);
