@@ -27,12 +27,7 @@ export function ChangePasswordSheet({ onClose }: SettingsSheetProps) {
   });
 
   return (
-    <FormSheet
-      title="Change password"
-      subtitle="Signs out your other devices"
-      form={form}
-      onClose={onClose}
-    >
+    <FormSheet title="Change password" subtitle="Signs out your other devices" form={form} onClose={onClose}>
       <PasswordField
         control={form.control}
         name="currentPassword"

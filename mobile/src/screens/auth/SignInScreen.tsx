@@ -1,7 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 import { Text } from '../../components/display/Text';
 import type { AuthScreenProps } from '../../navigation/types';
+import { useSession } from '../../queries/account';
 import { createStyles } from '../../theme/createStyles';
+import { SignOutButton } from '../account/SignOutButton';
 import { CredentialsForm } from './CredentialsForm';
 import { SessionNotice } from './SessionNotice';
 import { WelcomePage } from './WelcomePage';
@@ -12,6 +14,7 @@ const FORM_HEIGHT = 540;
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const styles = useStyles();
+  const { parent } = useSession();
   const availableHeight = useWindowDimensions().height - FORM_HEIGHT;
 
   return (
@@ -33,6 +36,8 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
         onForgotPassword={(email) => navigation.navigate('ForgotPassword', { email })}
         onOpenPrivacy={() => navigation.navigate('Privacy')}
       />
+      {/* An ended session leaves the family's data on the device, even if its account no longer exists. */}
+      {parent && <SignOutButton />}
     </WelcomePage>
   );
 }

@@ -5,14 +5,13 @@ import { Text } from '../../components/display/Text';
 import { useParent } from '../../queries/account';
 import { createStyles } from '../../theme/createStyles';
 import { DeleteAccountSheet } from '../account/DeleteAccountSheet';
-import { SignOutSheet } from '../account/SignOutSheet';
+import { SignOutButton } from '../account/SignOutButton';
 
 /** The account actions of a parent who has no family, and so no Settings. */
 export function AccountFooter() {
   const styles = useStyles();
   const parent = useParent();
-  const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteAccount' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isDeleting, setIsDeleting] = useState(false);
 
   return (
     <View style={styles.footer}>
@@ -20,16 +19,10 @@ export function AccountFooter() {
         Signed in as {parent.email}
       </Text>
       <View style={styles.buttons}>
-        <Button label="Sign out" variant="text" size="medium" onPress={() => setOpenSheet('signOut')} />
-        <Button
-          label="Delete account"
-          variant="text"
-          size="medium"
-          onPress={() => setOpenSheet('deleteAccount')}
-        />
+        <SignOutButton />
+        <Button label="Delete account" variant="text" size="medium" onPress={() => setIsDeleting(true)} />
       </View>
-      {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
-      {openSheet === 'deleteAccount' && <DeleteAccountSheet onClose={closeSheet} />}
+      {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Page } from '../../components/layout/Page';
@@ -9,6 +10,7 @@ import { useSystemColorScheme } from '../../theme/useSystemColorScheme';
 export function CrashScreen({ onRetry }: { onRetry: () => void }) {
   return (
     <ThemeProvider name={DEFAULT_THEME_NAME} colorScheme={useSystemColorScheme()}>
+      <StatusBar style="auto" />
       <Page>
         <EmptyState
           pose="sleep"

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { findFamily } from '../../../database/records';
 import { buildParent } from '../../../testing/builders';
 import { buildProblem } from '../../../testing/mockApi';
 import { renderApp } from '../../../testing/renderApp';
@@ -135,4 +136,14 @@ describe('signing up', () => {
 
     expect(await screen.findByRole('heading', { name: 'What the server keeps' })).toBeOnTheScreen();
   });
+});
+
+it("erases the family's data when a parent whose session has ended signs out", async () => {
+  const { readDatabase } = await renderApp({ session: 'expired' });
+
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+
+  await waitFor(() => expect(screen.queryByText(/^Please sign in again/)).not.toBeOnTheScreen());
+  expect(await readDatabase(findFamily)).toBeUndefined();
 });
