@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock('react-native-worklets', () => jest.requireActual<object>('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -14,4 +14,4 @@ jest.mock('expo-font', () => ({ ...jest.requireActual<object>('expo-font'), isLo
 configure({ asyncUtilTimeout: 10_000 });
 
 // The library's own cleanup first yields to the event loop, where due timers would update the app outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
