@@ -15,4 +15,9 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
 }));
 
-module.exports = { projects: [logicProject, ...platformProjects], testTimeout: 60_000 };
+module.exports = {
+  projects: [logicProject, ...platformProjects],
+  testTimeout: 60_000,
+  // The default leaves one core unused, so a machine with two would run one file at a time.
+  maxWorkers: '100%',
+};
