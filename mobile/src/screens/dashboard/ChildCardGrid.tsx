@@ -4,18 +4,17 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/display/Icon';
 import { Text } from '../../components/display/Text';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import { useParentNavigation } from '../../navigation/types';
 import { useActiveChildren, useChildSummaries, type ChildSummary } from '../../queries/children';
 import { createStyles } from '../../theme/createStyles';
-import { useTheme } from '../../theme/ThemeProvider';
 import { useIsCompact } from '../../theme/useIsCompact';
 import { useIsTablet } from '../../theme/useIsTablet';
 import { ChildCard } from './ChildCard';
+import { ChildCardSkeleton } from './ChildCardSkeleton';
 import { HandOverOffer } from './HandOverOffer';
 import type { QuickAction } from './quickActions/types';
 
-const CARD_HEIGHT = 170;
 /** A longer name does not fit beside the balance. */
 const MAX_INLINE_NAME_LENGTH = 10;
 
@@ -24,7 +23,6 @@ interface ChildCardGridProps {
 }
 
 export function ChildCardGrid({ onAction }: ChildCardGridProps) {
-  const { radius } = useTheme();
   const activeChildren = useActiveChildren();
   const isStacked = useIsCompact() || activeChildren.some(({ name }) => name.length > MAX_INLINE_NAME_LENGTH);
   const summariesQuery = useChildSummaries();
@@ -32,7 +30,7 @@ export function ChildCardGrid({ onAction }: ChildCardGridProps) {
     <Skeleton>
       <Grid
         cells={activeChildren.map(({ id }) => (
-          <SkeletonBlock key={id} height={CARD_HEIGHT} borderRadius={radius.card} />
+          <ChildCardSkeleton key={id} />
         ))}
       />
     </Skeleton>

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { Coin } from '../../../components/display/Coin';
 import { GlossyGlyph } from '../../../components/display/GlossyGlyph';
 import { Text } from '../../../components/display/Text';
-import { QueryContent } from '../../../components/feedback/QueryContent';
-import { Skeleton, SkeletonBlock } from '../../../components/feedback/Skeleton';
+import { NoticeBanner } from '../../../components/feedback/NoticeBanner';
 import { Card } from '../../../components/layout/Card';
 import { formatNumber } from '../../../domain/currency';
 import type { Child } from '../../../domain/entities';
@@ -15,46 +14,39 @@ import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { SavingsGoal } from './SavingsGoal';
 
-const CARD_HEIGHT = 81;
-
 export function ChildFigures({ child }: { child: Child }) {
   const styles = useStyles();
   const { getHue } = useTheme();
-  const balanceQuery = useBalance(child.id);
+  const { data: balance, isError, refetch } = useBalance(child.id);
   const { data: achievements } = useAchievements(child.id);
   const goal = useRewards().find(
     (reward) => reward.id === child.goalRewardId && isRewardVisible(reward, child),
   );
-  const skeleton = (
-    <Skeleton>
-      <SkeletonBlock height={CARD_HEIGHT} />
-    </Skeleton>
-  );
 
   return (
-    <QueryContent query={balanceQuery} skeleton={skeleton}>
-      {(balance) => (
-        <>
-          <Card style={styles.card}>
-            <Figure label="Balance" value={balance.current} icon={<Coin size={24} />} />
-            <Figure label="Earned in all" value={balance.lifetimeEarned} />
-            <Figure
-              label="Day streak"
-              value={achievements?.streakDayCount}
-              icon={
-                <GlossyGlyph
-                  name="fire"
-                  backgroundColor={getHue('orange').solid}
-                  size={24}
-                  borderRadius={12}
-                />
-              }
-            />
-          </Card>
-          {goal && <SavingsGoal reward={goal} savedAmount={Math.min(balance.spendable, goal.cost)} />}
-        </>
+    <>
+      <Card style={styles.card}>
+        <Figure label="Balance" value={balance?.current} icon={<Coin size={24} />} />
+        <Figure label="Earned in all" value={balance?.lifetimeEarned} />
+        <Figure
+          label="Day streak"
+          value={achievements?.streakDayCount}
+          icon={
+            <GlossyGlyph name="fire" backgroundColor={getHue('orange').solid} size={24} borderRadius={12} />
+          }
+        />
+      </Card>
+      {isError && (
+        <NoticeBanner
+          tone="warning"
+          icon="alert-circle"
+          message="Couldn't read the balance"
+          detail="Retry"
+          onPress={() => void refetch()}
+        />
       )}
-    </QueryContent>
+      {balance && goal && <SavingsGoal reward={goal} savedAmount={Math.min(balance.spendable, goal.cost)} />}
+    </>
   );
 }
 
