@@ -7,9 +7,8 @@ import {
   buildTransaction,
   CHILD_PIN,
 } from '../../mobile/src/testing/builders';
-import { expectBalance, getTile } from '../support/childHome';
 import { fillFields, pressButton, selectOption } from '../support/controls';
-import { getChildCard } from '../support/dashboard';
+import { completeTaskForChild, expectCardBalance, getChildCard } from '../support/dashboard';
 import { test } from '../support/fixtures';
 
 const maya = buildChild();
@@ -23,9 +22,8 @@ test('gives a new child tasks through quick start', async ({ openApp }) => {
 
   await pressButton(page, 'Add 5 tasks and 4 rewards');
 
-  await pressButton(page, /^Let Leo have a go/);
-  await getTile(page, 'Reading time').click();
-  await expectBalance(page, '5 stars');
+  await completeTaskForChild(page, 'Leo', 'Reading time');
+  await expectCardBalance(page, 'Leo', '5 stars');
 });
 
 test('hides tasks through the last day of a pause and shows them on the next', async ({ openApp }) => {
