@@ -200,10 +200,11 @@ test('every theme', async ({ createFamily, openDevice }) => {
   await handToChild(page, 'Maya');
 
   for (const theme of THEME_NAMES) {
-    const record = { ...buildFamily({ id, theme }), updatedAt: new Date() };
-    const pullResponse = page.waitForResponse(/\/sync\/pull/);
+    // The currency changes with the theme, so that its name shows when the device has applied both.
+    const currencyName = `${theme} gems`;
+    const record = { ...buildFamily({ id, theme, currencyName }), updatedAt: new Date() };
     await pushChanges(owner, [{ type: 'saveFamily', record }]);
-    await pullResponse;
+    await expect(page.getByText(currencyName)).toBeVisible();
     await captureScreen(page, `child-${theme}`);
   }
 });

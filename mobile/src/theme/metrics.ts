@@ -3,6 +3,7 @@ export const RADIUS = { small: 8, control: 12, card: 16, sheet: 24, childTile: 2
 export const TOUCH_SIZE = { icon: 44, control: 48, primaryAction: 56, child: 64 };
 export const LAYOUT = {
   regularMinWidth: 350,
+  regularMinHeight: 740,
   tabletMinWidth: 700,
   sheetMaxWidth: 520,
   formMaxWidth: 640,

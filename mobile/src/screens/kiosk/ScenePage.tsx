@@ -5,9 +5,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SceneBackground } from '../../components/art/SceneBackground';
 import { createStyles } from '../../theme/createStyles';
+import { LAYOUT } from '../../theme/metrics';
 
 /** Keeps the artwork below the keys of a PIN pad. */
-const SCENE_HEIGHT_RATIO = 0.21;
+const SCENE_HEIGHT_RATIOS = { short: 0.12, regular: 0.21 };
 
 /** A page over the theme's scene. Its content scrolls by itself and pads for the bottom inset. */
 export function ScenePage({ children }: { children: ReactNode }) {
@@ -15,11 +16,12 @@ export function ScenePage({ children }: { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isFocused = useIsFocused();
+  const sceneHeight = height * SCENE_HEIGHT_RATIOS[height < LAYOUT.regularMinHeight ? 'short' : 'regular'];
 
   return (
     <View style={styles.fill}>
       {isFocused && <StatusBar style="light" />}
-      <SceneBackground maxSceneHeight={height * SCENE_HEIGHT_RATIO} />
+      <SceneBackground maxSceneHeight={sceneHeight} />
       <View style={styles.scrim} />
       <View style={[styles.fill, { marginTop: top, marginLeft: left, marginRight: right }]}>{children}</View>
     </View>

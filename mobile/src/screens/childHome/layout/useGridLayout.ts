@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import type { DisplayMode } from '../../../domain/entities';
+import { LAYOUT } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useIsTablet } from '../../../theme/useIsTablet';
 import { useChildHome } from '../ChildHomeProvider';
@@ -7,7 +8,6 @@ import { useChildHome } from '../ChildHomeProvider';
 export const SIDEBAR_WIDTH = 380;
 
 const MIN_WINDOW_WIDTH_FOR_SIDEBAR = 900;
-const MIN_REGULAR_WINDOW_HEIGHT = 740;
 const TABLET_TILE_SCALE = 1.25;
 /** Tiles have room for text up to this scale, and widen beyond it. */
 const MAX_FITTING_FONT_SCALE = 1.2;
@@ -23,7 +23,7 @@ export function useHasSidebar(): boolean {
 /** True on a short phone or with large text, where a card above the grid would push every tile off screen. */
 export function useIsShortWindow(): boolean {
   const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < MIN_REGULAR_WINDOW_HEIGHT;
+  return height / fontScale < LAYOUT.regularMinHeight;
 }
 
 export function useGridLayout(minTileWidth: number) {

@@ -11,6 +11,7 @@ import { getTileTextColor, type TileLayoutProps } from './tileProps';
 
 /** An amount up to this is drawn as that many coins, for a child who counts but does not read digits. */
 const MAX_COIN_COUNT = 5;
+const MAX_SHORT_TITLE_LENGTH = 16;
 
 export function PreReaderTile(props: TileLayoutProps) {
   const styles = useStyles();
@@ -24,7 +25,7 @@ export function PreReaderTile(props: TileLayoutProps) {
       <TileFrame {...props} faceStyle={styles.face}>
         <TileIcon icon={icon} appearance={appearance} size={isCompact ? 72 : 104} />
         <View style={styles.texts}>
-          <Text variant="sheetTitle" color={textColor} maxFontSizeMultiplier={1.3}>
+          <Text variant={isCompact && title.length > MAX_SHORT_TITLE_LENGTH ? 'amount' : 'sheetTitle'} color={textColor} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
           <View style={styles.coins}>
