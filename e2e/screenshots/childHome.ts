@@ -67,7 +67,7 @@ async function pauseClock(page: Page, delayMs: number): Promise<void> {
 async function captureCelebration(page: Page, name: string): Promise<void> {
   await getCelebration(page).waitFor();
   await pauseClock(page, 1000);
-  await captureScreen(page, name);
+  await captureScreen(page, name, { isClockPaused: true });
   await page.clock.resume();
 }
 
@@ -133,7 +133,7 @@ test('tile celebration while offline', async ({ openApp }) => {
   await getTile(page, 'Reading time').click();
   await page.getByTestId('tile-celebration').waitFor();
   await pauseClock(page, 400);
-  await captureScreen(page, 'child-tile-celebration');
+  await captureScreen(page, 'child-tile-celebration', { isClockPaused: true });
   await page.clock.resume();
   await page.getByRole('button', { name: 'Undo Reading time' }).waitFor();
   await captureScreen(page, 'child-undo');

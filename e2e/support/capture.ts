@@ -37,9 +37,14 @@ async function waitForStableDom(page: Page): Promise<void> {
 
 /**
  * Writes `build/screenshots/<name>.<size>.<scheme>.png` for each selected size and colour scheme, then restores
- * the page's own. `minHeight` extends the viewport, to show a long screen whole.
+ * the page's own. `minHeight` extends the viewport, to show a long screen whole. `isClockPaused` skips the
+ * accessibility audit, because axe waits for the page's timers.
  */
-export async function captureScreen(page: Page, name: string, { minHeight = 0 } = {}): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { minHeight = 0, isClockPaused = false } = {},
+): Promise<void> {
   const initialViewport = page.viewportSize() ?? VIEWPORTS['390'];
   const isInitiallyDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
   const devToolsSession = await page.context().newCDPSession(page);
@@ -58,7 +63,7 @@ export async function captureScreen(page: Page, name: string, { minHeight = 0 } 
         animations: 'disabled',
       });
     }
-    if (process.env.SCREENSHOT_AUDIT) {
+    if (process.env.SCREENSHOT_AUDIT && !isClockPaused) {
       await auditAccessibility(page, `${name}.${colorScheme}`);
     }
   }
