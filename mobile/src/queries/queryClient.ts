@@ -30,6 +30,11 @@ export function invalidateOnWrite(queryClient: QueryClient, database: Database):
   });
 }
 
+export function useRetryFailedQueries(): () => void {
+  const queryClient = useQueryClient();
+  return () => void queryClient.refetchQueries({ predicate: ({ state }) => state.status === 'error' });
+}
+
 /** Calls `onError` for each failed write whose screen does not show the error itself. */
 export function useWriteErrorListener(onError: (error: unknown) => void): void {
   const queryClient = useQueryClient();

@@ -53,9 +53,9 @@ export function QuietCelebration({ message, onDismiss }: CelebrationViewProps) {
 }
 
 const useStyles = createStyles(({ layout, shadows, spacing, touchSize }) => ({
-  container: { width: '100%', maxWidth: layout.sheetMaxWidth },
-  besideSidebar: { alignSelf: 'flex-end', marginTop: spacing.sm },
-  belowExitButton: { alignSelf: 'center', marginTop: touchSize.control + spacing.lg },
+  container: { alignSelf: 'flex-end', width: '100%', maxWidth: layout.sheetMaxWidth },
+  besideSidebar: { marginTop: spacing.sm },
+  belowExitButton: { marginTop: touchSize.control + spacing.lg },
   card: { paddingVertical: spacing.md, boxShadow: shadows.floating },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },

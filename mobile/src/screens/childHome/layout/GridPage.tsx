@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { QueryContent, type QueryState } from '../../../components/feedback/QueryContent';
+import type { QueryState } from '../../../components/feedback/QueryContent';
 import { SnackbarOutlet } from '../../../components/snackbar/SnackbarOutlet';
 import { createStyles } from '../../../theme/createStyles';
 import { ConnectionBanner } from '../../sync/ConnectionBanner';
 import { CollapsedHeader } from '../header/CollapsedHeader';
+import { GridError } from './GridError';
 import { GridRow, type GridRowProps } from './GridRow';
 import { buildGridRows, type GridSection } from './gridRows';
 import { GridSkeleton } from './GridSkeleton';
@@ -49,6 +50,7 @@ export function GridPage<Item>({
   const isHeaderCollapsed = isScrolled && !hasSidebar;
   const rows = buildGridRows(sections, columnCount);
   const rowSpacing = { gap, paddingHorizontal: padding, paddingBottom: gap };
+  const fallback = query.isError ? <GridError /> : <GridSkeleton columnCount={columnCount} />;
 
   const listHeader = (
     <>
@@ -58,9 +60,7 @@ export function GridPage<Item>({
       <View style={[styles.introduction, { paddingHorizontal: padding }]}>
         <ConnectionBanner audience="child" />
         {introduction}
-        <QueryContent query={query} skeleton={<GridSkeleton columnCount={columnCount} />}>
-          {() => rows.length === 0 && emptyState}
-        </QueryContent>
+        {query.data === undefined ? fallback : rows.length === 0 && emptyState}
       </View>
     </>
   );

@@ -25,7 +25,11 @@ export function PreReaderTile(props: TileLayoutProps) {
       <TileFrame {...props} faceStyle={styles.face}>
         <TileIcon icon={icon} appearance={appearance} size={isCompact ? 72 : 104} />
         <View style={styles.texts}>
-          <Text variant={isCompact && title.length > MAX_SHORT_TITLE_LENGTH ? 'amount' : 'sheetTitle'} color={textColor} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant={isCompact && title.length > MAX_SHORT_TITLE_LENGTH ? 'amount' : 'sheetTitle'}
+            color={textColor}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Text>
           <View style={styles.coins}>
