@@ -11,7 +11,7 @@ import {
   submitSignUp,
 } from '../support/account';
 import { getCelebration, getTile, handToChild } from '../support/childHome';
-import { fillFields, pressButton } from '../support/controls';
+import { fillFields, pressButton, selectOption } from '../support/controls';
 import { addChild, closeSheet, expectCardBalance } from '../support/dashboard';
 import { signIn } from '../support/device';
 import { test } from '../support/fixtures';
@@ -124,6 +124,19 @@ test('a family creation whose response was lost succeeds when it is repeated', a
   await pressButton(page, 'Create family');
 
   await expect(page.getByRole('heading', { name: 'Add your first child' })).toBeVisible();
+});
+
+test('a family creation whose response was lost takes what was typed last', async ({ openDevice }) => {
+  const page = await openDevice();
+  await dropNextResponse(page, '/families');
+  await submitSignUp(page, OWNER_EMAIL);
+  await submitFamilySetup(page);
+  await page.getByRole('alert').waitFor();
+
+  await selectOption(page, 'Points');
+  await pressButton(page, 'Create family');
+
+  await expect(page.getByText(/the first points/)).toBeVisible();
 });
 
 test('only the new invite code works once it has been replaced', async ({ openApp, openDevice, server }) => {

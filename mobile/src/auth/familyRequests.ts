@@ -1,7 +1,14 @@
 import { createSyncTransport } from '../api/syncTransport';
+import type { CreateFamilyRequest } from '../api/types';
 import { formatTimestamp } from '../domain/calendar';
 import type { Family } from '../domain/entities';
+import type { KeyValueStore } from '../services/types';
+import { createPersistedStore } from '../utils/createPersistedStore';
 import type { AccountContext } from './context';
+
+export function loadFamilyRequests(settingsStore: KeyValueStore) {
+  return createPersistedStore<CreateFamilyRequest[]>(settingsStore, 'familyRequests', []);
+}
 
 /**
  * If an earlier request of this device created the family but its response was lost, replaces its values with

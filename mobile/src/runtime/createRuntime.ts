@@ -1,4 +1,4 @@
-import type { CreateFamilyRequest } from '../api/types';
+import { loadFamilyRequests } from '../auth/familyRequests';
 import { loadSession } from '../auth/session';
 import { createSyncContext } from '../auth/sessionSync';
 import { openDatabase } from '../database/openDatabase';
@@ -6,7 +6,6 @@ import { loadChildModeStore } from '../kiosk/childMode';
 import { loadPinLockout } from '../kiosk/pinLockout';
 import type { Services } from '../services/types';
 import { createSyncLoop } from '../sync/syncLoop';
-import { createPersistedStore } from '../utils/createPersistedStore';
 import { loadDeviceSettings } from './deviceSettings';
 
 type RuntimeServices = Pick<
@@ -21,11 +20,7 @@ export async function createRuntime(services: RuntimeServices) {
   const childMode = await loadChildModeStore(services.settingsStore);
   const pinLockout = await loadPinLockout(services);
   const deviceSettings = await loadDeviceSettings(services);
-  const familyRequests = await createPersistedStore<CreateFamilyRequest[]>(
-    services.settingsStore,
-    'familyRequests',
-    [],
-  );
+  const familyRequests = await loadFamilyRequests(services.settingsStore);
   const syncLoop = createSyncLoop({
     database,
     getContext: () => createSyncContext(services, database, session),
