@@ -95,6 +95,7 @@ export function ApprovalsScreen({ navigation }: ParentScreenProps<'Approvals'>) 
           <SectionList
             sections={buildSections(pendingTransactions, unfulfilledRedemptions)}
             stickySectionHeadersEnabled={false}
+            windowSize={5}
             renderSectionHeader={({ section }) => renderHeading(section.key, section.data.length)}
             renderItem={({ item, index, section }) => (
               <View collapsable={false} pointerEvents={isLocked ? 'none' : 'auto'}>
