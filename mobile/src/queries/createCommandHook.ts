@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { getParent } from '../auth/context';
 import type { Command } from '../commands/context';
 import { useRuntime } from '../runtime/RuntimeContext';
@@ -7,10 +7,13 @@ import { useServices } from '../services/ServicesContext';
 interface CommandOptions {
   /** A failure shows in a snackbar, unless the caller shows it: a sheet would cover the snackbar. */
   isErrorInline?: boolean;
+  /** Delays success until the screen has read the change. The caller must stay mounted after that change. */
+  shouldAwaitReads?: boolean;
 }
 
 export function createCommandHook<Input, Result>(command: Command<Input, Result>) {
-  return function useCommand({ isErrorInline = false }: CommandOptions = {}) {
+  return function useCommand({ isErrorInline = false, shouldAwaitReads = false }: CommandOptions = {}) {
+    const queryClient = useQueryClient();
     const runtime = useRuntime();
     const { clock, crypto } = useServices();
 
@@ -23,6 +26,15 @@ export function createCommandHook<Input, Result>(command: Command<Input, Result>
       );
     }
 
-    return useMutation({ mutationFn: runCommand, meta: { shouldReportError: !isErrorInline } });
+    function waitForReads(): Promise<void> {
+      // With `cancelRefetch` false, this joins the reads that the write started and starts no others.
+      return queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
+    }
+
+    return useMutation({
+      mutationFn: runCommand,
+      onSuccess: shouldAwaitReads ? waitForReads : undefined,
+      meta: { shouldReportError: !isErrorInline },
+    });
   };
 }

@@ -24,7 +24,8 @@ export function useTaskCompletion(taskId: string, onCompleted: (transaction: Tra
   const { playHaptic } = useServices();
   const { showSnackbar } = useSnackbar();
   const isCompact = useIsCompact();
-  const completion = useCompleteTask();
+  // The snackbar and the burst would otherwise render ahead of the new balance.
+  const completion = useCompleteTask({ shouldAwaitReads: true });
   const undoUsage = useUndoUsage();
   const [isLocked, setIsLocked] = useState(false);
 
