@@ -7,7 +7,7 @@ import (
 
 const (
 	defaultGCPercent   = 400
-	defaultMemoryLimit = 256 << 20
+	defaultMemoryLimit = 272 << 20
 )
 
 // configureGarbageCollector sets defaults for GOGC and GOMEMLIMIT. With Go's own, an idle heap of a few megabytes is
