@@ -74,6 +74,16 @@ describe('after the response to a creation was lost', () => {
     expect(await syncAndReadFamily(phone)).toMatchObject(buildRequest('Second'));
   });
 
+  it('refuses to join another family instead of opening the created one', async () => {
+    const { phone, failCreation } = await openAccount();
+    const otherFamily = await syncAndReadFamily((await openFamily()).phone);
+    await failCreation('First', 'dropResponse');
+
+    const join = joinFamily(phone.runtime, String(otherFamily?.inviteCode));
+
+    await expect(join).rejects.toMatchObject({ code: 'already_in_family' });
+  });
+
   it('keeps an edit that another device has made since', async () => {
     const { phone, tablet, failCreation } = await openAccount();
     await failCreation('First', 'dropResponse');

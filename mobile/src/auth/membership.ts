@@ -31,11 +31,6 @@ export async function refreshMembership(context: AccountContext): Promise<void> 
   await context.session.updateParent(parent);
 }
 
-async function enterFamily(context: AccountContext, request: FamilyRequest): Promise<void> {
-  await sendRepeatable(context, request, 'already_in_family');
-  await refreshMembership(context);
-}
-
 /** Runs between sync cycles: a pull in flight would get 403 and sign the parent out. */
 function exitFamily(
   context: AccountContext,
@@ -50,11 +45,13 @@ function exitFamily(
 
 export async function createFamily(context: AccountContext, request: CreateFamilyRequest): Promise<void> {
   await context.familyRequests.saveState([...context.familyRequests.getState(), request]);
-  await enterFamily(context, (api) => api.createFamily(request));
+  await sendRepeatable(context, (api) => api.createFamily(request), 'already_in_family');
+  await refreshMembership(context);
 }
 
-export function joinFamily(context: AccountContext, inviteCode: string): Promise<void> {
-  return enterFamily(context, (api) => api.joinFamily(inviteCode));
+export async function joinFamily(context: AccountContext, inviteCode: string): Promise<void> {
+  await callAccountApi(context, (api) => api.joinFamily(inviteCode));
+  await refreshMembership(context);
 }
 
 export async function regenerateInviteCode(context: AccountContext): Promise<void> {

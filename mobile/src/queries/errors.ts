@@ -9,6 +9,7 @@ const API_ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   invalid_recovery_code: 'Wrong email or recovery code',
   invalid_invite_code: "That code doesn't match a family",
   email_taken: 'This email already has an account. Sign in instead.',
+  already_in_family: 'This account already has a family. Sign out and sign in again to open it.',
   last_parent: "You're the only parent. Delete the family first.",
   limit_exceeded: 'This family already has 10 parents',
   unauthenticated: 'Sign in again to carry on',
