@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, View } from 'react-native';
 import approvalSparkles from '../../../../assets/animations/approval-sparkles.json';
 import tileConfetti from '../../../../assets/animations/tile-confetti.json';
 import { childRepository } from '../../../database/records';
@@ -61,6 +61,18 @@ describe('full-screen celebration', () => {
     const title = await screen.findByText('All done, Maya!');
 
     await waitFor(() => expect(title).not.toBeOnTheScreen());
+  });
+
+  it("closes on Android's Back button", async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    const { user } = await renderChildHome(maya, { tasks: [reading] });
+    await user.press(getButton(/^Reading time, /));
+    const title = await screen.findByText('All done, Maya!');
+    const handleBack = addBackListener.mock.lastCall?.[1];
+
+    act(() => void handleBack?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(title).not.toBeOnTheScreen();
   });
 
   it('leaves the badge locked when the completion is undone from the celebration', async () => {

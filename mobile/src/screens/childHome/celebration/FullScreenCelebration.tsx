@@ -11,6 +11,7 @@ import { Text } from '../../../components/display/Text';
 import { Card } from '../../../components/layout/Card';
 import { SnackbarOutlet } from '../../../components/snackbar/SnackbarOutlet';
 import { formatSignedNumber } from '../../../domain/currency';
+import { useHardwareBack } from '../../../navigation/useHardwareBack';
 import { useServices } from '../../../services/ServicesContext';
 import { createStyles } from '../../../theme/createStyles';
 import { THEME_COLORS } from '../../../theme/palette';
@@ -34,6 +35,7 @@ export function FullScreenCelebration({ message, onDismiss }: CelebrationViewPro
   const insets = useSafeAreaInsets();
   const { AnimationPlayer } = useServices();
   const isMotionReduced = useReducedMotion();
+  useHardwareBack(onDismiss);
 
   return (
     <Animated.View accessibilityViewIsModal entering={SCREEN_ENTRY} style={styles.screen}>
