@@ -27,6 +27,7 @@ export function Skeleton({ children }: SkeletonProps) {
       aria-busy
       role="progressbar"
       aria-label="Loading"
+      tabIndex={0}
       style={[styles.skeleton, pulseStyle]}
     >
       {children}

@@ -22,6 +22,6 @@ export function GridError() {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  container: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xxxl },
+  container: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
   button: { marginTop: spacing.md },
 }));
