@@ -34,6 +34,7 @@ test('hides tasks through the last day of a pause and shows them on the next', a
   await pressButton(page, /^Pause tasks/);
   await selectOption(page, 'Friday 8 January');
   await pressButton(page, 'Pause until Fri 8 Jan');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await pressButton(page, 'Back');
 
   await page.clock.setSystemTime('2027-01-08T23:00:00Z');
