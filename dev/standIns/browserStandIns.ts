@@ -42,6 +42,14 @@ function speakText(text: string): void {
   }
 }
 
+function interceptEscapeKey(listener: () => void): () => void {
+  function handleKeyUp({ key }: KeyboardEvent) {
+    if (key === 'Escape') listener();
+  }
+  document.addEventListener('keyup', handleKeyUp);
+  return () => document.removeEventListener('keyup', handleKeyUp);
+}
+
 /** Replacements for the services whose phone implementations do not work in a browser. */
 export const browserStandIns = {
   secureStore,
@@ -51,5 +59,6 @@ export const browserStandIns = {
   deleteSharedFiles: () => undefined,
   playHaptic: () => undefined,
   keepScreenAwake: () => () => undefined,
+  interceptBackButton: interceptEscapeKey,
   AnimationPlayer: BrowserAnimationPlayer,
 } satisfies Partial<Services>;

@@ -1,15 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { useServices } from '../services/ServicesContext';
 
 /** While the caller is mounted, Android's Back button calls `onBack` instead of navigating. */
 export function useHardwareBack(onBack: () => void): void {
+  const { interceptBackButton } = useServices();
   const handleBack = useEffectEvent(onBack);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => interceptBackButton(() => handleBack()), [interceptBackButton]);
 }

@@ -67,5 +67,7 @@ export interface Services {
   deleteSharedFiles: () => void;
   /** Prevents the screen from locking until the returned function is called. */
   keepScreenAwake: () => () => void;
+  /** Makes Android's Back button call `listener` instead of navigating. */
+  interceptBackButton: (listener: () => void) => Unsubscribe;
   AnimationPlayer: ComponentType<AnimationPlayerProps>;
 }

@@ -50,6 +50,7 @@ export async function createTestServices(now?: string) {
     shareFile: jest.fn<Promise<void>, [SharedFile]>(() => Promise.resolve()),
     deleteSharedFiles: jest.fn(),
     keepScreenAwake: jest.fn(() => jest.fn()),
+    interceptBackButton: jest.fn<() => void, [() => void]>(() => jest.fn()),
     AnimationPlayer: jest.fn<null, [AnimationPlayerProps]>(() => null),
   } satisfies Services;
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../types';
 import { AnimationPlayer } from './AnimationPlayer';
+import { interceptBackButton } from './backButton';
 import { copyText } from './clipboard';
 import { crypto } from './crypto';
 import { playHaptic } from './haptics';
@@ -28,6 +29,7 @@ export function createPhoneServices(apiUrl: string): Services {
     shareFile,
     deleteSharedFiles,
     keepScreenAwake,
+    interceptBackButton,
     AnimationPlayer,
   };
 }

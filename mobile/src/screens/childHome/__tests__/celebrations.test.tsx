@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 import approvalSparkles from '../../../../assets/animations/approval-sparkles.json';
 import tileConfetti from '../../../../assets/animations/tile-confetti.json';
 import { childRepository } from '../../../database/records';
@@ -64,13 +64,12 @@ describe('full-screen celebration', () => {
   });
 
   it("closes on Android's Back button", async () => {
-    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-    const { user } = await renderChildHome(maya, { tasks: [reading] });
+    const { user, services } = await renderChildHome(maya, { tasks: [reading] });
     await user.press(getButton(/^Reading time, /));
     const title = await screen.findByText('All done, Maya!');
-    const handleBack = addBackListener.mock.lastCall?.[1];
+    const handleBack = services.interceptBackButton.mock.lastCall?.[0];
 
-    act(() => void handleBack?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+    act(() => handleBack?.());
 
     expect(title).not.toBeOnTheScreen();
   });
