@@ -24,9 +24,12 @@ function hasRequiredTask(tasks: Task[], day: ChildDay): boolean {
  * and today never breaks a streak. `completionEpochDays` is distinct and ascending.
  */
 export function getStreak(completionEpochDays: number[], tasks: Task[], today: ChildDay): Streak {
+  // Archiving hides every task, which must not excuse the days that the child missed before it.
+  const child = { ...today.child, archived: false };
+
   function hasMissedDayBetween(startEpochDay: number, endEpochDay: number): boolean {
     for (let epochDay = startEpochDay + 1; epochDay < endEpochDay; epochDay += 1) {
-      if (hasRequiredTask(tasks, { ...today, date: fromEpochDay(epochDay) })) return true;
+      if (hasRequiredTask(tasks, { ...today, child, date: fromEpochDay(epochDay) })) return true;
     }
     return false;
   }

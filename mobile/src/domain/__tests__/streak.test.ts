@@ -54,6 +54,19 @@ it.each<[string, Partial<Task>]>([
   expect(computeStreak(['2027-01-02', TODAY], { task }).currentDayCount).toBe(2);
 });
 
+it('still counts the missed days of an archived child', () => {
+  const child = buildChild({ archived: true });
+  const tasks = [buildTask({ childIds: [child.id] })];
+
+  const actual = getStreak(['2027-01-02', TODAY].map(toEpochDay), tasks, {
+    child,
+    children: [child],
+    date: TODAY,
+  });
+
+  expect(actual.currentDayCount).toBe(1);
+});
+
 it('continues across any set of paused days', () => {
   const dates = listDates(getRecentRange(TODAY, 60));
 
