@@ -37,7 +37,6 @@ export function ChartFrame({ summary, columns, maxValue, renderMarks }: ChartFra
       accessible
       role="img"
       aria-label={summary}
-      tabIndex={0}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={{ height: PLOT_TOP + plotHeight + AXIS_LABEL_HEIGHT }}
     >

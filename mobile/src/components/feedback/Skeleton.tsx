@@ -27,7 +27,6 @@ export function Skeleton({ children }: SkeletonProps) {
       aria-busy
       role="progressbar"
       aria-label="Loading"
-      tabIndex={0}
       style={[styles.skeleton, pulseStyle]}
     >
       {children}

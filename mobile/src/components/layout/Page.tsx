@@ -64,6 +64,7 @@ export function Page({
         {isScrollable ? (
           <KeyboardAwareScrollView
             ref={scrollRef}
+            tabIndex={0}
             bottomOffset={footerHeight + FOCUSED_INPUT_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
