@@ -79,10 +79,12 @@ export function joinFamily(
   account: Account,
   { inviteCode }: Schemas['JoinFamilyRequest'],
 ): ApiResponse {
-  if (account.parent.familyId !== null) return buildProblemResponse(409, 'already_in_family');
-
   const store = [...state.familiesById.values()].find(({ family }) => family.inviteCode === inviteCode);
   if (!store) return buildProblemResponse(404, 'invalid_invite_code');
+
+  const { familyId } = account.parent;
+  if (familyId === store.family.id) return { status: 200, body: { family: store.family } };
+  if (familyId !== null) return buildProblemResponse(409, 'already_in_family');
   return { status: 200, body: addMember(store, account, 'coparent') };
 }
 
