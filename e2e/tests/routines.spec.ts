@@ -70,7 +70,8 @@ test('removes a one-time task on the day after it is done', async ({ openApp }) 
 
   await advanceDays(page, 1);
 
-  await expect(page.getByText(TITLE, { exact: true })).toBeHidden();
+  await expect(page.getByText('Nothing to do today')).toBeVisible();
+  await expect(getTile(page, TITLE)).toBeHidden();
 });
 
 test("groups a task under its time of day in the child's grid", async ({ openApp }) => {
