@@ -42,6 +42,8 @@ test('closes a sheet on a downward swipe', async ({ openApp }) => {
   const page = await openApp({ children });
   await openNewTask(page, 'Feed the dog');
   await pressButton(page, /^More options/);
+  // The last control enters the viewport when the sheet has slid into position.
+  await expect(getSheet(page).getByRole('button', { name: 'Done' })).toBeInViewport({ ratio: 1 });
 
   await swipeDown(page, page.getByRole('heading', { name: 'More options' }));
 
